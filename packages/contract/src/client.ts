@@ -1,0 +1,89 @@
+import { isAxiosError, isCancel, type AxiosInstance } from 'axios';
+import type * as z from 'zod';
+import { ErrorBody } from './errors.ts';
+import { REQUEST_KEY_HEADER, type Reply, type RequestPart, type Route } from './route.ts';
+import { routes, type RouteName, type Routes } from './routes/index.ts';
+
+interface CallOptions {
+  requestKey?: string;
+  signal?: AbortSignal;
+}
+
+type Parts<R extends Route> = { [Part in RequestPart & keyof R]: z.input<R[Part]> };
+type OptionalParts<P> = { [Part in keyof P]: object extends P[Part] ? Part : never }[keyof P];
+
+export type Call<R extends Route> = Omit<Parts<R>, OptionalParts<Parts<R>>> &
+  Partial<Parts<R>> &
+  CallOptions;
+
+export type Client = {
+  [Name in RouteName]: (
+    ...call: object extends Call<Routes[Name]> ? [Call<Routes[Name]>?] : [Call<Routes[Name]>]
+  ) => Promise<Reply<Routes[Name]>>;
+};
+
+/** A call that failed. `status` is 0 when the API itself never answered. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly fields: Record<string, string>;
+  readonly retryAt: string | undefined;
+
+  constructor(status: number, { code, message, fields = {}, retryAt }: ErrorBody) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+    this.retryAt = retryAt;
+  }
+}
+
+const unreachable = () =>
+  new ApiError(0, {
+    code: 'unreachable',
+    message: 'We could not reach the server. Check your connection and try again.',
+  });
+
+function toApiError(error: unknown): unknown {
+  if (isCancel(error) || !isAxiosError(error)) return error;
+  // A proxy or a Wi-Fi login page can answer with any status, so only our own body counts.
+  const body = ErrorBody.safeParse(error.response?.data);
+  return error.response && body.success
+    ? new ApiError(error.response.status, body.data)
+    : unreachable();
+}
+
+interface AnyCall extends CallOptions {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+async function send(http: AxiosInstance, route: Route, call: AnyCall = {}): Promise<unknown> {
+  const { data } = await http
+    .request<unknown>({
+      method: route.method,
+      url: route.path.replace(/:(\w+)/g, (_, name: string) =>
+        encodeURIComponent(call.params?.[name] ?? ''),
+      ),
+      params: call.query,
+      data: call.body,
+      headers: call.requestKey ? { [REQUEST_KEY_HEADER]: call.requestKey } : {},
+      signal: call.signal,
+    })
+    .catch((error: unknown) => {
+      throw toApiError(error);
+    });
+  if (typeof data === 'string' && data !== '') throw unreachable();
+  return route.reply ? data : undefined;
+}
+
+/** One typed function per route. Replies are not validated, so newer servers may add to them. */
+export function createClient(http: AxiosInstance): Client {
+  const calls = Object.entries(routes).map(([name, route]) => [
+    name,
+    (call?: AnyCall) => send(http, route, call),
+  ]);
+  return Object.fromEntries(calls) as Client;
+}

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+
+export type Access = 'public' | 'signedIn' | 'verified';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** With `:name` for each of `params`. */
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** A route without one answers 204. */
+  reply?: z.ZodType;
+  /** A retry with the same `Idempotency-Key` gets the first reply and changes nothing. */
+  replayable?: true;
+}
+
+export type RequestPart = 'params' | 'query' | 'body';
+
+export type Reply<R extends Route> = R extends { reply: infer Schema } ? z.output<Schema> : void;
+
+export const REQUEST_KEY_HEADER = 'idempotency-key';
+
+export const Id = z.guid('That is not something we can find.').toLowerCase();
+export const IdParams = z.object({ id: Id });
+
+export const Time = z.string().meta({ format: 'date-time' });
+
+export const PageQuery = z.object({ cursor: z.string().max(2000).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** zod checks every element before the length; this refuses a huge array without reading it. */
+export function boundedArray<Items extends z.ZodArray>(items: Items, most: number, error: string) {
+  return z.preprocess((value: z.input<Items>, context) => {
+    if (Array.isArray(value) && value.length > most) context.addIssue(error);
+    return value;
+  }, items);
+}

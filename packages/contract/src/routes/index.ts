@@ -1,0 +1,21 @@
+import { authRoutes } from './auth.ts';
+import { catalogueRoutes } from './catalogue.ts';
+import { chatRoutes } from './chat.ts';
+import { connectionRoutes } from './connections.ts';
+import { postRoutes } from './posts.ts';
+import { profileRoutes } from './profiles.ts';
+import { systemRoutes } from './system.ts';
+import { verificationRoutes } from './verification.ts';
+
+export const routes = {
+  ...systemRoutes,
+  ...authRoutes,
+  ...catalogueRoutes,
+  ...profileRoutes,
+  ...verificationRoutes,
+  ...connectionRoutes,
+  ...postRoutes,
+  ...chatRoutes,
+};
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;

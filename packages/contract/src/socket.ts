@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import type { ErrorBody } from './errors.ts';
+import { Id } from './route.ts';
+import { NewMessage, type Message } from './routes/chat.ts';
+
+export const SOCKET_PATH = '/ws';
+export const HEARTBEAT_SECONDS = 25;
+
+export const CLOSE_CODES = {
+  /** Refresh the access token, then connect again. */
+  notSignedIn: 4401,
+  notVerified: 4403,
+  /** Connect again after a pause, and repeat whatever was not acknowledged. */
+  tryAgain: 1013,
+} as const;
+
+export const SendFrame = NewMessage.extend({ type: z.literal('send'), conversationId: Id });
+export type SendFrame = z.infer<typeof SendFrame>;
+
+export const ClientFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('auth'), token: z.string().max(1000) }),
+  SendFrame,
+  // Browsers and React Native cannot see WebSocket pings, so an app probes the link itself.
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientFrame = z.infer<typeof ClientFrame>;
+
+/** A frame from the server holds one of these or an array of them. Apps ignore unknown types. */
+export type ServerEvent =
+  | { type: 'ready' }
+  | { type: 'pong' }
+  | { type: 'ack'; clientId: string; message: Message }
+  /** Final, unless it has `retryAt`. */
+  | ({ type: 'refused'; clientId: string } & ErrorBody)
+  /** Goes to every socket of every member, except the one that gets the `ack`. */
+  | { type: 'message'; conversationId: string; message: Message }
+  /** My read marker moved, on this device or another. */
+  | { type: 'read'; conversationId: string; readSeq: number }
+  /** My relation with this student changed. */
+  | { type: 'relation'; userId: string }
+  /** A frame that made no sense. The socket stays open. */
+  | ({ type: 'error' } & ErrorBody);
