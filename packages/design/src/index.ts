@@ -17,11 +17,14 @@ const light = {
   /** The exercise-book cover: the welcome screen, the icon and the splash. */
   cover: '#0A4630',
   onCover: '#F7F4E8',
+  /** The cloth tape down the cover's spine. */
+  spine: '#073423',
   attention: '#F2A91E',
   onAttention: '#2B1B00',
   attentionSoft: '#FDF1D6',
   attentionText: '#754A00',
   danger: '#B3261E',
+  onDanger: '#FFFFFF',
   dangerSoft: '#FCEBE9',
   scrim: 'rgba(10, 18, 14, 0.55)',
 };
@@ -42,16 +45,42 @@ const dark: Palette = {
   actionSoft: '#173B2B',
   cover: '#0A3524',
   onCover: '#F7F4E8',
+  spine: '#07281B',
   attention: '#F5B840',
   onAttention: '#2B1B00',
   attentionSoft: '#382B0D',
   attentionText: '#F7CF7C',
   danger: '#FFB4AB',
+  onDanger: '#3B0906',
   dangerSoft: '#421B18',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
 export const palettes = { light, dark };
+
+type Tint = { ground: string; ink: string };
+
+/** The grounds of avatars. A student keeps the same place in both lists. */
+export const tints: Record<keyof typeof palettes, readonly [Tint, ...Tint[]]> = {
+  light: [
+    { ground: '#D5EBDC', ink: '#0A4F33' },
+    { ground: '#F8E5BC', ink: '#664000' },
+    { ground: '#D9E5F5', ink: '#1D4373' },
+    { ground: '#F6DDD2', ink: '#7D3115' },
+    { ground: '#E7DFF3', ink: '#4E3480' },
+    { ground: '#D0EAEA', ink: '#0D5054' },
+    { ground: '#F5DCE6', ink: '#7B2549' },
+  ],
+  dark: [
+    { ground: '#1D4431', ink: '#B4E8CA' },
+    { ground: '#4A3810', ink: '#F7DA9B' },
+    { ground: '#213A58', ink: '#BFD8F7' },
+    { ground: '#522C1D', ink: '#F8CBB7' },
+    { ground: '#3A2F55', ink: '#DACDF5' },
+    { ground: '#174244', ink: '#AEE3E4' },
+    { ground: '#502639', ink: '#F7C6DA' },
+  ],
+};
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
@@ -72,8 +101,17 @@ export const size = {
   control: 48,
   icon: { sm: 16, md: 20, lg: 24 },
   avatar: { sm: 36, md: 44, lg: 80 },
+  /** The bar at the top of a screen, and the tabs at the bottom. */
+  bar: 56,
+  /** A rule of the page, the edge of a focused control, and the amber margin. */
+  stroke: { rule: 1, focus: 2, margin: 3 },
+  /** The widest that a form or a sheet gets. */
+  form: 440,
+  rail: 200,
   /** The widest that a column of text gets. */
   column: 640,
   /** From this width the tabs become a side rail. */
   wide: 840,
 } as const;
+
+export const opacity = { disabled: 0.45, pressed: 0.75 } as const;

@@ -1,0 +1,58 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#0A4630" />
+    <meta
+      name="description"
+      content="A social and study network for verified students in Nigeria"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      /* The splash, until the app has drawn something. */
+      #root:empty {
+        background: #0a4630 url('/app/mark.svg') center / 240px no-repeat;
+      }
+      /* Fields draw their own focus, and grow with their text as they do on a phone. */
+      input,
+      textarea {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      input::-webkit-search-cancel-button,
+      input::-ms-reveal {
+        display: none;
+      }
+      :focus-visible {
+        outline-offset: -2px;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Please turn on JavaScript to use this app.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

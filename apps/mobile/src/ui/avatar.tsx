@@ -1,0 +1,46 @@
+import { radius, size as sizes, tints } from '@coursemate/design';
+import { StyleSheet, View } from 'react-native';
+import { UserRound } from './glyphs';
+import { initialsOf } from './initials';
+import { Text } from './text';
+import { useScheme } from './theme';
+
+const TYPE = { sm: 'caption', md: 'label', lg: 'display' } as const;
+
+interface AvatarProps {
+  /** Null for someone who is no longer here. */
+  person: { id: string; displayName: string } | null;
+  size?: keyof typeof sizes.avatar;
+}
+
+export function Avatar({ person, size = 'md' }: AvatarProps) {
+  const choices = tints[useScheme()];
+  const place = Number.parseInt(person?.id.slice(-4) ?? '0', 16) % choices.length;
+  const { ground, ink } = choices[place] ?? choices[0];
+  const initials = initialsOf(person?.displayName ?? '');
+  const side = sizes.avatar[size];
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: side, height: side, backgroundColor: ground }]}
+    >
+      {initials ? (
+        <Text
+          variant={TYPE[size]}
+          allowFontScaling={false}
+          style={[styles.initials, { color: ink }]}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <UserRound size={side / 2} color={ink} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  initials: { fontWeight: '600', userSelect: 'none' },
+});

@@ -1,0 +1,112 @@
+import { opacity, radius, size, space, type Palette } from '@coursemate/design';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Glyph } from './glyphs';
+import { Icon } from './icon';
+import { Spinner } from './spinner';
+import { Text } from './text';
+import { themed } from './theme';
+import { Touchable } from './touchable';
+
+const INK = {
+  primary: 'onAction',
+  soft: 'action',
+  neutral: 'text',
+  plain: 'action',
+  danger: 'onDanger',
+} satisfies Record<string, keyof Palette>;
+
+interface PressProps {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  /** Shows progress and ignores presses, without losing focus as a disabled button would. */
+  busy?: boolean;
+}
+
+export interface ButtonProps extends PressProps {
+  kind?: keyof typeof INK;
+  glyph?: Glyph;
+  /** For rows and headers. */
+  compact?: boolean;
+  /** Where the label alone is ambiguous, as in a list of people. */
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, kind = 'primary', glyph, compact, busy, disabled } = props;
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={props.spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => !busy && onPress()}
+      style={[styles.button, compact && styles.compact, styles[kind], props.style]}
+      pressedStyle={kind === 'plain' ? undefined : styles.pressed}
+    >
+      <View style={[styles.content, busy && styles.unseen]}>
+        {glyph && <Icon glyph={glyph} color={INK[kind]} />}
+        <Text variant="label" color={INK[kind]} centered>
+          {label}
+        </Text>
+      </View>
+      {busy && (
+        <View style={[StyleSheet.absoluteFill, styles.content]}>
+          <Spinner color={INK[kind]} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends PressProps {
+  glyph: Glyph;
+  filled?: boolean;
+}
+
+export function IconButton({ glyph, label, onPress, filled, busy, disabled }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => !busy && onPress()}
+      style={[styles.round, filled && styles.primary]}
+      pressedStyle={filled ? styles.pressed : undefined}
+    >
+      {busy ? (
+        <Spinner />
+      ) : (
+        <Icon glyph={glyph} size={filled ? 'md' : 'lg'} color={filled ? 'onAction' : 'text'} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  button: {
+    minHeight: size.control,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  compact: { minHeight: size.target, paddingHorizontal: space.md },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  unseen: { opacity: 0 },
+  round: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  primary: { backgroundColor: colors.action },
+  soft: { backgroundColor: colors.actionSoft },
+  neutral: { backgroundColor: colors.pressed },
+  plain: {},
+  danger: { backgroundColor: colors.danger },
+  pressed: { opacity: opacity.pressed },
+}));

@@ -1,0 +1,44 @@
+import { radius, size, space } from '@coursemate/design';
+import { Text } from './text';
+import { themed } from './theme';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  role: 'checkbox' | 'radio';
+  checked: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** One of many short choices. Chosen is filled, so it differs by more than hue and keeps its width. */
+export function Chip({ label, checked, ...press }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-checked={checked}
+      style={[styles.chip, checked && styles.checked]}
+      pressedStyle={checked ? styles.checkedPressed : undefined}
+      {...press}
+    >
+      <Text variant="label" color={checked ? 'onAction' : 'text'} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  chip: {
+    minHeight: size.target,
+    minWidth: size.target + space.xl,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.sunken,
+  },
+  checked: { backgroundColor: colors.action },
+  checkedPressed: { backgroundColor: colors.actionPressed },
+}));
