@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Tests start real databases and processes, several at once, on machines with two cores.
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'scripts', include: ['scripts/**/*.test.ts'] } },
+      { extends: true, test: { name: 'server', include: ['apps/server/src/**/*.test.ts'] } },
+      // The app's `*.test.tsx` files need React Native, and are Jest's.
+      { extends: true, test: { name: 'stores', include: ['apps/mobile/src/**/*.test.ts'] } },
+    ],
+    globalSetup: 'apps/server/src/testing/database-template.ts',
+  },
+});
