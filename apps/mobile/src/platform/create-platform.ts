@@ -1,0 +1,25 @@
+import { apiAddress } from './api-address';
+import { createHttp } from './http';
+import type { Platform } from './platform';
+import { preferences, secrets } from './storage/key-values';
+import type { LocalStore } from './storage/local-store';
+import { openLocalStore } from './storage/open-local-store';
+import { TIMING } from './timing';
+import { SocketTransport } from './transport/socket-transport';
+import { uuid } from './uuid';
+import { watchDevice } from './watch-device';
+
+export function createPlatform(): Platform {
+  const address = apiAddress();
+  let store: Promise<LocalStore> | undefined;
+  return {
+    createHttp: () => createHttp(address, TIMING),
+    openTransport: (owner) => new SocketTransport(address, owner, TIMING),
+    secrets,
+    preferences,
+    openStore: () => (store ??= openLocalStore()),
+    watchDevice,
+    uuid,
+    timing: TIMING,
+  };
+}

@@ -1,0 +1,28 @@
+import type { AxiosInstance } from 'axios';
+import type { KeyValue, LocalStore } from './storage/local-store';
+import type { Timing } from './timing';
+import type { ChatTransport, TransportOwner } from './transport/chat-transport';
+
+export interface DeviceListener {
+  /** Only a hint: a phone with full bars and no data bundle says that it is connected. */
+  onConnectivity(connected: boolean): void;
+  onForeground(foreground: boolean): void;
+  /** Another browser tab changed `secrets` or `preferences`. */
+  onOtherTab(): void;
+}
+
+/** All that the stores need from a device, so that they also run in plain Node. */
+export interface Platform {
+  createHttp(): AxiosInstance;
+  openTransport(owner: TransportOwner): ChatTransport;
+  /** Tokens. */
+  secrets: KeyValue;
+  /** Small values that are needed before `openStore`. */
+  preferences: KeyValue;
+  /** Always the same store. Not called until someone is signed in. */
+  openStore(): Promise<LocalStore>;
+  /** Returns a function that stops watching. */
+  watchDevice(listener: DeviceListener): () => void;
+  uuid(): string;
+  timing: Timing;
+}

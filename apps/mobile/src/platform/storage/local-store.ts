@@ -1,0 +1,25 @@
+export interface KeyValue {
+  get(key: string): Promise<string | null>;
+  /** Null removes the key. */
+  set(key: string, value: string | null): Promise<void>;
+}
+
+export type Shelf = 'cache' | 'conversations' | 'drafts' | 'history' | 'outbox';
+
+export interface Change {
+  shelf: Shelf;
+  key: string;
+  /** Null removes the record. */
+  value: string | null;
+}
+
+/** Records that belong to one account each: its cache, drafts and outbox. */
+export interface LocalStore {
+  get(accountId: string, shelf: Shelf, key: string): Promise<string | null>;
+  list(accountId: string, shelf: Shelf): Promise<{ key: string; value: string }[]>;
+  /** Commits all of the changes or none. */
+  write(accountId: string, changes: Change[]): Promise<void>;
+  eraseAccount(accountId: string): Promise<void>;
+  /** Erases the records of every account, apart from messages that were never sent. */
+  eraseAllButOutboxes(): Promise<void>;
+}

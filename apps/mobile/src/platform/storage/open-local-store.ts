@@ -1,0 +1,1 @@
+export { openDatabase as openLocalStore } from './open-database';

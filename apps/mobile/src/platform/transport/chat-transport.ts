@@ -1,0 +1,19 @@
+import type { SendFrame, ServerEvent } from '@coursemate/contract';
+import type { Credentials } from '../http';
+
+export interface TransportOwner {
+  credentials: Credentials;
+  /** `ready` comes first on every connection, and means that events may have been missed. */
+  onEvent(event: ServerEvent): void;
+  /** The link was lost, or could not be made. `code` is the server's reason, if it gave one. */
+  onDown(code?: number): void;
+}
+
+/** A link to the server that keeps reconnecting until it is closed. */
+export interface ChatTransport {
+  /** Promises nothing: only an `ack` shows that a frame arrived. */
+  send(frame: SendFrame): void;
+  /** Tests a link that looks up, and stops waiting to remake one that is down. */
+  probe(): void;
+  close(): void;
+}

@@ -1,0 +1,148 @@
+import type { Me, ProfileFields, ServerEvent } from '@coursemate/contract';
+import { ApiError, createClient } from '@coursemate/contract/client';
+import { reaction } from 'mobx';
+import { withCredentials, type Credentials } from '../platform/http';
+import type { Platform } from '../platform/platform';
+import type { LocalStore } from '../platform/storage/local-store';
+import { Catalogue } from './catalogue';
+import { Chat } from './chat/chat';
+import { Drafts } from './drafts';
+import { Link } from './link';
+import type { Network } from './network';
+import { People } from './people';
+import type { PersonModel } from './person';
+import { Posts } from './posts';
+import { Security } from './security';
+import { signedOutError } from './session/token-keeper';
+import { AccountStorage } from './shared/account-storage';
+import { aroundCalls } from './shared/around-calls';
+import { makeStore } from './shared/make-store';
+import { FROM_CACHE, now, type Moment } from './shared/moment';
+import type { Scope } from './shared/scope';
+import { SyncTask } from './shared/sync-task';
+import { Verification } from './verification';
+
+interface Options {
+  me: Me;
+  platform: Platform;
+  network: Network;
+  store: LocalStore;
+  credentials: Credentials;
+  onMe(me: Me): void;
+}
+
+/** All that belongs to one student. It lives from sign-in to sign-out. */
+export class Account {
+  me: Me;
+  readonly catalogue: Catalogue;
+  readonly chat: Chat;
+  readonly drafts: Drafts;
+  readonly people: People;
+  readonly posts: Posts;
+  readonly security: Security;
+  readonly verification: Verification;
+  private meAsOf = FROM_CACHE;
+  private readonly options: Options;
+  private readonly lifetime = new AbortController();
+  private readonly scope: Scope;
+  private readonly link: Link;
+  private readonly fetchMe: SyncTask;
+
+  constructor(options: Options) {
+    const { me, platform, network, store, credentials } = options;
+    const { signal } = this.lifetime;
+    const client = createClient(withCredentials(platform.createHttp(), credentials));
+    const api = aroundCalls(network.watch(client), (call) => this.whileOpen(call));
+    const storage = new AccountStorage(store, me.id, signal);
+    const scope = { userId: me.id, api, storage, network, platform, signal };
+
+    this.me = me;
+    this.options = options;
+    this.scope = scope;
+    this.fetchMe = new SyncTask(scope, async () => {
+      const asOf = now();
+      this.setMe(await api.getMe(), asOf);
+    });
+    this.link = new Link(scope, credentials, {
+      onEvent: (event) => this.receive(event),
+      onNotVerified: () => void this.refresh(),
+    });
+    this.catalogue = new Catalogue(scope);
+    this.drafts = new Drafts(storage);
+    this.people = new People(scope, (person) => this.connectionChanged(person));
+    this.posts = new Posts(scope, this.people, this.drafts);
+    this.chat = new Chat(scope, this.link, this.people, this.drafts);
+    this.security = new Security(scope, (latest) => this.setMe(latest));
+    this.verification = new Verification(scope, (latest) => this.setMe(latest));
+    makeStore(this);
+  }
+
+  /** Whether signing out would lose a message or a draft. */
+  get hasUnsent(): boolean {
+    return this.chat.unsentCount > 0 || this.drafts.hasWriting;
+  }
+
+  async updateProfile(body: Partial<ProfileFields>): Promise<void> {
+    const me = await this.scope.api.updateMe({ body });
+    this.setMe(me);
+    if (me.profileComplete) this.drafts.onboarding.clear();
+    if (me.verificationStatus === 'verified') await this.people.get(me.id).profile.load();
+  }
+
+  /** Fetches `me` again. Never rejects. */
+  refresh(): Promise<void> {
+    return this.fetchMe.run();
+  }
+
+  /** Reads what the first screen needs from storage, then starts to keep it up to date. */
+  async open(): Promise<void> {
+    await Promise.all([this.drafts.restore(), this.chat.restore()]);
+    const { network, signal } = this.scope;
+    const options = { signal, fireImmediately: true };
+    reaction(
+      () => network.foreground,
+      (foreground) => foreground && void this.refresh(),
+      options,
+    );
+    reaction(
+      () => this.me.verificationStatus === 'verified',
+      (verified) => (verified ? this.link.open() : this.link.close()),
+      options,
+    );
+  }
+
+  async close(): Promise<void> {
+    this.lifetime.abort();
+    this.link.close();
+    await this.scope.storage.settled();
+  }
+
+  /** After sign-out, no call leaves and no late reply arrives. */
+  private async whileOpen(call: () => Promise<unknown>): Promise<unknown> {
+    const { signal } = this.lifetime;
+    if (signal.aborted) throw signedOutError();
+    const reply = await call().catch((error: unknown) => {
+      if (error instanceof ApiError && error.code === 'not_verified') void this.refresh();
+      throw error;
+    });
+    if (signal.aborted) throw signedOutError();
+    return reply;
+  }
+
+  private setMe(me: Me, asOf: Moment = now()): void {
+    if (asOf < this.meAsOf) return;
+    this.meAsOf = asOf;
+    this.me = me;
+    this.options.onMe(me);
+  }
+
+  private receive(event: ServerEvent): void {
+    this.chat.receive(event);
+    this.people.receive(event);
+  }
+
+  private connectionChanged(person: PersonModel): void {
+    this.posts.audienceChanged(person.id);
+    this.chat.refreshWith(person.id);
+  }
+}

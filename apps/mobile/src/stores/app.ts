@@ -1,0 +1,97 @@
+import { BUNDLED_FLAGS, type Flags } from '@coursemate/contract';
+import { createClient, type Client } from '@coursemate/contract/client';
+import { reaction } from 'mobx';
+import type { Platform } from '../platform/platform';
+import { Network } from './network';
+import { Session } from './session/session';
+import { inBackground } from './shared/failures';
+import { fromJson } from './shared/json';
+import { makeStore } from './shared/make-store';
+
+export type { Account } from './account';
+export type { ConversationModel } from './chat/conversation';
+export type { MessageRow } from './chat/message-row';
+export type { Draft } from './drafts';
+export type { KnownPerson } from './people';
+export type { PersonModel } from './person';
+export type { PostModel } from './post';
+export type { Session, Stage } from './session/session';
+export { describeFailure } from './shared/failures';
+export type { List } from './shared/paged-list';
+export type { Resource } from './shared/resource';
+export type { Search } from './shared/search';
+export type { LoadStatus } from './shared/sync-task';
+
+/**
+ * The root of the app's state: `new AppStore(createPlatform())`, then `start()`. All that belongs
+ * to a student hangs from `session.account`.
+ *
+ * Commands (sign in, post, accept) reject with an `ApiError`. Loads (`load`, `refresh`,
+ * `loadMore`) never reject: they report through `status` and `error`.
+ */
+export class AppStore {
+  flags: Flags = BUNDLED_FLAGS;
+  readonly session: Session;
+  private readonly platform: Platform;
+  private readonly network: Network;
+  private readonly api: Client;
+  private disposers: (() => void)[] = [];
+
+  constructor(platform: Platform) {
+    const client = createClient(platform.createHttp());
+    this.platform = platform;
+    this.network = new Network(client, platform.timing);
+    this.api = this.network.watch(client);
+    this.session = new Session(platform, this.network, this.api);
+    makeStore(this);
+  }
+
+  /** False shows the Offline banner, and disables writes other than messages. */
+  get online(): boolean {
+    return this.network.online;
+  }
+
+  /** Resolves once `session.stage` is known. It never waits for the network. */
+  async start(): Promise<void> {
+    const { network, platform, session } = this;
+    this.disposers = [
+      platform.watchDevice({
+        onConnectivity: (connected) => network.setConnected(connected),
+        onForeground: (foreground) => network.setForeground(foreground),
+        onOtherTab: () => inBackground(session.restore()),
+      }),
+    ];
+    const cachedFlags = platform.preferences.get('flags').catch(() => null);
+    this.setFlags(fromJson(await cachedFlags));
+    await session.restore();
+    this.disposers.push(
+      reaction(
+        () => network.online,
+        (online) => online && this.catchUp(),
+        { fireImmediately: true },
+      ),
+    );
+  }
+
+  /** Ends all timers and sockets, as closing the app would. Nobody is signed out. */
+  async stop(): Promise<void> {
+    for (const dispose of this.disposers) dispose();
+    this.network.stop();
+    await this.session.stop();
+  }
+
+  private catchUp(): void {
+    inBackground(this.fetchFlags());
+    inBackground(this.session.finishSignOuts());
+  }
+
+  private async fetchFlags(): Promise<void> {
+    const flags = await this.api.getConfig();
+    this.setFlags(flags);
+    await this.platform.preferences.set('flags', JSON.stringify(flags));
+  }
+
+  private setFlags(flags: Partial<Flags> | undefined): void {
+    this.flags = { ...BUNDLED_FLAGS, ...flags };
+  }
+}

@@ -1,0 +1,165 @@
+import type { ErrorBody } from '@coursemate/contract';
+import { observable, runInAction } from 'mobx';
+import type { Link } from '../link';
+import { makeStore } from '../shared/make-store';
+import type { Scope } from '../shared/scope';
+
+export interface Outgoing {
+  clientId: string;
+  conversationId: string;
+  text: string;
+  /** Its place in the queue. A phone's clock can go backwards, so this is a counter. */
+  position: number;
+  writtenAt: string;
+  /** Why the server refused it for good. */
+  failure?: string;
+}
+
+/** However wrong the phone's clock is, a postponed message waits no longer than this. */
+const LONGEST_POSTPONEMENT_MS = 60_000;
+
+/** Messages that the server has not yet committed. */
+export class Outbox {
+  private readonly entries = observable.map<string, Outgoing>({}, { deep: false });
+  private readonly uncommitted = new Set<string>();
+  /** For each conversation, the one send that awaits an answer, and when to repeat it. */
+  private readonly inFlight = new Map<
+    string,
+    { clientId: string; timer: ReturnType<typeof setTimeout> }
+  >();
+  private lastPosition = 0;
+  private readonly scope: Scope;
+  private readonly link: Link;
+
+  constructor(scope: Scope, link: Link) {
+    this.scope = scope;
+    this.link = link;
+    makeStore(this);
+    scope.signal.addEventListener('abort', () => this.forgetFlights());
+  }
+
+  get size(): number {
+    return this.entries.size;
+  }
+
+  private get byConversation(): Map<string, Outgoing[]> {
+    const queues = new Map<string, Outgoing[]>();
+    for (const entry of [...this.entries.values()].sort((a, b) => a.position - b.position)) {
+      const queue = queues.get(entry.conversationId);
+      if (queue) queue.push(entry);
+      else queues.set(entry.conversationId, [entry]);
+    }
+    return queues;
+  }
+
+  /** Oldest first. */
+  for(conversationId: string): Outgoing[] {
+    return this.byConversation.get(conversationId) ?? [];
+  }
+
+  find(clientId: string): Outgoing | undefined {
+    return this.entries.get(clientId);
+  }
+
+  async restore(): Promise<void> {
+    const saved = await this.scope.storage.list<Outgoing>('outbox');
+    runInAction(() => {
+      this.entries.replace(saved);
+      for (const { position } of saved.values()) {
+        this.lastPosition = Math.max(this.lastPosition, position);
+      }
+    });
+  }
+
+  /** Shows the message at once, and sends it only when it is safely stored. */
+  async add(conversationId: string, text: string): Promise<void> {
+    const clientId = this.scope.platform.uuid();
+    this.uncommitted.add(clientId);
+    try {
+      await this.scope.storage.commit(
+        'outbox',
+        clientId,
+        this.enqueue({ clientId, conversationId, text }),
+      );
+    } catch (error) {
+      runInAction(() => this.entries.delete(clientId));
+      throw error;
+    } finally {
+      this.uncommitted.delete(clientId);
+      this.sendNext(conversationId);
+    }
+  }
+
+  /** Puts a failed message at the back of its queue. */
+  retry(clientId: string): void {
+    const entry = this.entries.get(clientId);
+    if (entry?.failure === undefined) return;
+    this.scope.storage.save('outbox', clientId, this.enqueue(entry));
+    this.sendNext(entry.conversationId);
+  }
+
+  remove(clientId: string): void {
+    const entry = this.entries.get(clientId);
+    if (!entry) return;
+    this.entries.delete(clientId);
+    this.scope.storage.save('outbox', clientId, undefined);
+    this.moveOn(entry);
+  }
+
+  refuse(clientId: string, { message, retryAt }: ErrorBody): void {
+    const entry = this.entries.get(clientId);
+    if (!entry || this.inFlight.get(entry.conversationId)?.clientId !== clientId) return;
+    if (retryAt) {
+      const wait = Math.min(Date.parse(retryAt) - Date.now(), LONGEST_POSTPONEMENT_MS);
+      return this.repeatAfter(entry, Math.max(wait, this.scope.platform.timing.firstRetry));
+    }
+    const failed = { ...entry, failure: message };
+    this.entries.set(clientId, failed);
+    this.scope.storage.save('outbox', clientId, failed);
+    this.moveOn(entry);
+  }
+
+  /** On a new connection. The server drops whatever it already has. */
+  resend(): void {
+    this.forgetFlights();
+    for (const conversationId of this.byConversation.keys()) this.sendNext(conversationId);
+  }
+
+  private enqueue(message: Pick<Outgoing, 'clientId' | 'conversationId' | 'text'>): Outgoing {
+    const position = ++this.lastPosition;
+    const entry = { ...message, position, writtenAt: new Date().toISOString(), failure: undefined };
+    this.entries.set(entry.clientId, entry);
+    return entry;
+  }
+
+  private sendNext(conversationId: string): void {
+    if (!this.link.up || this.inFlight.has(conversationId)) return;
+    const entry = this.for(conversationId).find(({ failure }) => failure === undefined);
+    if (!entry || this.uncommitted.has(entry.clientId)) return;
+    this.repeatAfter(entry, this.scope.platform.timing.socketReply);
+    this.link.send({ type: 'send', conversationId, clientId: entry.clientId, text: entry.text });
+  }
+
+  private repeatAfter(entry: Outgoing, wait: number): void {
+    clearTimeout(this.inFlight.get(entry.conversationId)?.timer);
+    const timer = setTimeout(() => {
+      this.link.probe();
+      this.moveOn(entry);
+    }, wait);
+    this.inFlight.set(entry.conversationId, { clientId: entry.clientId, timer });
+  }
+
+  private moveOn({ conversationId, clientId }: Outgoing): void {
+    const flight = this.inFlight.get(conversationId);
+    if (flight?.clientId === clientId) {
+      clearTimeout(flight.timer);
+      this.inFlight.delete(conversationId);
+    }
+    this.sendNext(conversationId);
+  }
+
+  private forgetFlights(): void {
+    for (const { timer } of this.inFlight.values()) clearTimeout(timer);
+    this.inFlight.clear();
+  }
+}

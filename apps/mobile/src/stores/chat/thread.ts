@@ -1,0 +1,103 @@
+import type { Conversation, Message } from '@coursemate/contract';
+import { makeStore } from '../shared/make-store';
+import type { Scope } from '../shared/scope';
+import { SyncTask } from '../shared/sync-task';
+import { History } from './history';
+import { ReadMarker } from './read-marker';
+
+/**
+ * What the server holds of one conversation. Two accounts of it arrive separately, the summary
+ * and the history; each has its counter, and the later one is believed.
+ */
+export class Thread {
+  summary: Conversation;
+  readonly history: History;
+  readonly marker: ReadMarker;
+  readonly sync: SyncTask;
+  /** The highest counter that anything has mentioned. */
+  private head: number;
+  private readonly userId: string;
+  private readonly refreshSummary: () => void;
+
+  constructor(scope: Scope, summary: Conversation, refreshSummary: () => void) {
+    this.summary = summary;
+    this.head = summary.rev;
+    this.userId = scope.userId;
+    this.refreshSummary = refreshSummary;
+    this.history = new History(scope, summary.id);
+    this.marker = new ReadMarker(scope, summary.id);
+    this.sync = new SyncTask(scope, () => this.catchUp());
+    makeStore(this);
+  }
+
+  get lastMessage(): Message | null {
+    const newest = this.history.messages.at(-1) ?? null;
+    const { lastMessage, rev } = this.summary;
+    return this.historyIsCurrent || (newest && newest.rev > rev) ? newest : lastMessage;
+  }
+
+  get unreadCount(): number {
+    const read = this.marker.seq;
+    if (this.historyHoldsAllUnread) return this.countOthersAfter(read);
+    const counted = this.summary.lastMessage?.seq ?? 0;
+    const earlier = read >= counted ? 0 : this.summary.unreadCount;
+    return earlier + this.countOthersAfter(Math.max(read, counted));
+  }
+
+  /** The last message that has no gap before it. */
+  get readableSeq(): number {
+    const { messages, rev = 0 } = this.history;
+    return messages.findLast((message) => message.rev <= rev)?.seq ?? 0;
+  }
+
+  /** The summary that the server would give now. */
+  get current(): Conversation {
+    const { lastMessage, unreadCount, summary } = this;
+    const rev = Math.max(summary.rev, this.history.rev ?? 0);
+    return { ...summary, lastMessage, unreadCount, rev, readSeq: this.marker.seq };
+  }
+
+  private get historyIsCurrent(): boolean {
+    return (this.history.rev ?? -1) >= this.summary.rev;
+  }
+
+  private get historyHoldsAllUnread(): boolean {
+    return this.historyIsCurrent && this.history.floor <= this.marker.seq + 1;
+  }
+
+  update(summary: Conversation): void {
+    this.marker.confirm(summary.readSeq);
+    this.marker.send();
+    if (summary.rev >= this.summary.rev) this.summary = summary;
+    this.head = Math.max(this.head, summary.rev);
+  }
+
+  /** Call after `history.restore()`. */
+  receive(message: Message): void {
+    this.history.receive(message);
+    this.head = Math.max(this.head, message.rev);
+    if (this.head > (this.history.rev ?? -1)) void this.sync.run();
+  }
+
+  readElsewhere(seq: number): void {
+    const moved = seq > this.marker.seq;
+    this.marker.confirm(seq);
+    if (moved && this.unreadCount > 0) this.recount();
+  }
+
+  private async catchUp(): Promise<void> {
+    await this.history.catchUp(() => this.head);
+    if ((this.history.rev ?? 0) > this.summary.rev) this.recount();
+  }
+
+  /** Only the server can count unread messages that are older than the history. */
+  private recount(): void {
+    if (!this.historyHoldsAllUnread) this.refreshSummary();
+  }
+
+  private countOthersAfter(seq: number): number {
+    return this.history.messages.filter(
+      (message) => message.seq > seq && message.senderId !== this.userId,
+    ).length;
+  }
+}

@@ -1,0 +1,86 @@
+import { PAGE_SIZE, type NewPost, type Page, type Post } from '@coursemate/contract';
+import type { Drafts } from './drafts';
+import type { People } from './people';
+import { PostModel } from './post';
+import { now, type Moment } from './shared/moment';
+import { PagedList, type List } from './shared/paged-list';
+import { nextAttempt } from './shared/request-key';
+import type { Scope } from './shared/scope';
+
+/** Hopping between tabs should not cost a page of posts each time. */
+const FEED_FRESH_MS = 60_000;
+
+export class Posts {
+  /** The Network feed. */
+  readonly feed: List<PostModel>;
+  private readonly byId = new Map<string, PostModel>();
+  private readonly byAuthor = new Map<string, List<PostModel>>();
+  private readonly scope: Scope;
+  private readonly people: People;
+  private readonly drafts: Drafts;
+
+  constructor(scope: Scope, people: People, drafts: Drafts) {
+    this.scope = scope;
+    this.people = people;
+    this.drafts = drafts;
+    const fetch = (cursor?: string) => scope.api.getNetworkFeed({ query: { cursor } });
+    this.feed = this.listOf('feed/network', fetch, FEED_FRESH_MS);
+  }
+
+  /** The posts on a student's profile. */
+  by(id: string): List<PostModel> {
+    const list =
+      this.byAuthor.get(id) ??
+      this.listOf(`posts/${id}`, (cursor) =>
+        this.scope.api.listUserPosts({ params: { id }, query: { cursor } }),
+      );
+    this.byAuthor.set(id, list);
+    return list;
+  }
+
+  /** Safe to call again after a failure, even after a restart. Success clears `drafts.post`. */
+  async create(body: NewPost): Promise<PostModel> {
+    const { post: draft, postAttempt } = this.drafts;
+    const attempt = nextAttempt(postAttempt.value, body, this.scope.platform);
+    postAttempt.set(attempt);
+    await this.scope.storage.settled();
+    const created = await this.scope.api.createPost({ body, requestKey: attempt.requestKey });
+    const post = this.adopt(created, now());
+    for (const list of [this.feed, this.by(this.scope.userId)]) list.prepend(post);
+    postAttempt.clear();
+    draft.clear();
+    return post;
+  }
+
+  /** I connected with this student or parted from them, so I may see other posts. */
+  audienceChanged(userId: string): void {
+    this.feed.invalidate();
+    this.byAuthor.get(userId)?.invalidate();
+  }
+
+  private adopt(data: Post, asOf: Moment): PostModel {
+    const author = this.people.adopt(data.author, asOf);
+    const post = this.byId.get(data.id) ?? new PostModel(data, author);
+    this.byId.set(post.id, post);
+    post.update(data, asOf);
+    return post;
+  }
+
+  private listOf(
+    key: string,
+    fetch: (cursor?: string) => Promise<Page<Post>>,
+    freshForMs?: number,
+  ): List<PostModel> {
+    return new PagedList<PostModel, Post>(this.scope, {
+      fetch,
+      freshForMs,
+      adopt: (data, asOf) => this.adopt(data, asOf),
+      belongs: (post) => !post.author.gone,
+      cache: {
+        key,
+        size: PAGE_SIZE.posts,
+        toData: ({ data, author }) => ({ ...data, author: author.summary }),
+      },
+    });
+  }
+}

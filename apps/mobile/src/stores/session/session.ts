@@ -1,0 +1,137 @@
+import type { Me, SignedIn, SignInInput, SignUpInput } from '@coursemate/contract';
+import type { Client } from '@coursemate/contract/client';
+import { runInAction } from 'mobx';
+import type { Platform } from '../../platform/platform';
+import { createQueue } from '../../platform/queue';
+import { Account } from '../account';
+import type { Network } from '../network';
+import { inBackground, isPassing } from '../shared/failures';
+import { makeStore } from '../shared/make-store';
+import { nextAttempt, type Attempt } from '../shared/request-key';
+import { TokenKeeper } from './token-keeper';
+import { Vault } from './vault';
+
+export type Stage = 'starting' | 'signedOut' | 'onboarding' | 'pending' | 'verified';
+
+/** Who is signed in on this device. */
+export class Session {
+  account: Account | undefined = undefined;
+  /** The server ended the last sign-in, which the welcome screen should explain. */
+  wasForcedOut = false;
+  private started = false;
+  private signUpAttempt: Attempt | undefined = undefined;
+  private readonly platform: Platform;
+  private readonly network: Network;
+  private readonly api: Client;
+  private readonly vault: Vault;
+  /** One account is fully closed and erased before the next opens. */
+  private readonly inTurn = createQueue();
+
+  constructor(platform: Platform, network: Network, api: Client) {
+    this.platform = platform;
+    this.network = network;
+    this.api = api;
+    this.vault = new Vault(platform);
+    makeStore(this);
+  }
+
+  get stage(): Stage {
+    if (!this.account) return this.started ? 'signedOut' : 'starting';
+    if (!this.account.me.profileComplete) return 'onboarding';
+    return this.account.me.verificationStatus === 'verified' ? 'verified' : 'pending';
+  }
+
+  async signUp(body: SignUpInput): Promise<void> {
+    this.signUpAttempt = nextAttempt(this.signUpAttempt, body.email, this.platform);
+    await this.begin(await this.api.signUp({ body, requestKey: this.signUpAttempt.requestKey }));
+  }
+
+  async signIn(body: SignInInput): Promise<void> {
+    await this.begin(await this.api.signIn({ body }));
+  }
+
+  /** Works offline. Warn first if `account.hasUnsent`: drafts and the outbox go too. */
+  async signOut(): Promise<void> {
+    await this.inTurn(async () => {
+      await this.vault.end();
+      await this.followVault();
+    });
+    inBackground(this.finishSignOuts());
+  }
+
+  async requestPasswordReset(email: string): Promise<void> {
+    await this.api.requestPasswordReset({ body: { email } });
+  }
+
+  async resetPassword(body: { token: string; password: string }): Promise<void> {
+    await this.api.resetPassword({ body });
+    // If the link was for the account that is open here, its sign-in has just ended.
+    await this.account?.refresh();
+  }
+
+  /** Falls in with the stored sign-in: at start, and whenever something else has changed it. */
+  async restore(): Promise<void> {
+    try {
+      await this.inTurn(() => this.followVault());
+    } finally {
+      runInAction(() => (this.started = true));
+    }
+  }
+
+  /** Tells the server of sign-outs that it has not heard about. */
+  async finishSignOuts(): Promise<void> {
+    for (const refreshToken of await this.vault.toRevoke()) {
+      await this.api.signOut({ body: { refreshToken } }).catch((error: unknown) => {
+        if (isPassing(error)) throw error;
+      });
+      await this.vault.revoked(refreshToken);
+    }
+  }
+
+  stop(): Promise<void> {
+    return this.inTurn(async () => this.account?.close());
+  }
+
+  private begin(signedIn: SignedIn): Promise<void> {
+    this.signUpAttempt = undefined;
+    return this.inTurn(async () => {
+      // Clears up after a sign-out that was cut short, or made in a tab without the database.
+      await (await this.platform.openStore()).eraseAllButOutboxes();
+      await this.vault.begin(signedIn);
+      await this.followVault();
+    });
+  }
+
+  private async followVault(): Promise<void> {
+    const stored = await this.vault.signIn();
+    const { account } = this;
+    if (account && stored?.tokens && stored.userId === account.me.id) return;
+    runInAction(() => {
+      this.account = undefined;
+      this.wasForcedOut = stored?.tokens === null;
+    });
+    if (account) {
+      await account.close();
+      const store = await this.platform.openStore();
+      await (stored ? store.eraseAllButOutboxes() : store.eraseAccount(account.me.id));
+    }
+    // The iOS keychain outlives the app, so tokens alone do not make a sign-in.
+    const me = await this.vault.me();
+    if (stored?.tokens && stored.userId === me?.id) await this.open(me, stored.tokens.accessToken);
+  }
+
+  private async open(me: Me, accessToken: string): Promise<void> {
+    const { api, network, platform, vault } = this;
+    const onLost = () => inBackground(this.restore());
+    const account = new Account({
+      me,
+      platform,
+      network,
+      store: await platform.openStore(),
+      credentials: new TokenKeeper({ userId: me.id, accessToken, api, vault, onLost }),
+      onMe: (latest) => inBackground(vault.saveMe(latest)),
+    });
+    await account.open();
+    runInAction(() => (this.account = account));
+  }
+}

@@ -1,0 +1,60 @@
+import { createQueue } from '../../platform/queue';
+import type { Change, LocalStore, Shelf } from '../../platform/storage/local-store';
+import { inBackground } from './failures';
+import { fromJson } from './json';
+
+/** One account's records, as JSON. Writes made while one commits share the next transaction. */
+export class AccountStorage {
+  private readonly store: LocalStore;
+  private readonly accountId: string;
+  private readonly signal: AbortSignal;
+  private readonly inTurn = createQueue();
+  private readonly waiting = new Map<string, { shelf: Shelf; key: string; value: unknown }>();
+  private nextCommit: Promise<void> | undefined;
+
+  constructor(store: LocalStore, accountId: string, signal: AbortSignal) {
+    this.store = store;
+    this.accountId = accountId;
+    this.signal = signal;
+  }
+
+  async get<Value>(shelf: Shelf, key: string): Promise<Value | undefined> {
+    return fromJson(await this.inTurn(() => this.store.get(this.accountId, shelf, key)));
+  }
+
+  async list<Value>(shelf: Shelf): Promise<Map<string, Value>> {
+    const records = await this.inTurn(() => this.store.list(this.accountId, shelf));
+    const values = new Map<string, Value>();
+    for (const { key, value } of records) {
+      const parsed = fromJson<Value>(value);
+      if (parsed !== undefined) values.set(key, parsed);
+    }
+    return values;
+  }
+
+  /** Resolves once the record is committed. Undefined removes it. */
+  commit(shelf: Shelf, key: string, value: unknown): Promise<void> {
+    if (this.signal.aborted) return Promise.resolve();
+    this.waiting.set(`${shelf}/${key}`, { shelf, key, value });
+    return (this.nextCommit ??= this.inTurn(() => this.flush()));
+  }
+
+  /** As `commit`, for records that the app can work without. */
+  save(shelf: Shelf, key: string, value: unknown): void {
+    inBackground(this.commit(shelf, key, value));
+  }
+
+  /** Resolves once every write so far has finished. */
+  settled(): Promise<void> {
+    return this.inTurn(() => Promise.resolve());
+  }
+
+  private flush(): Promise<void> {
+    const changes = Array.from(this.waiting.values(), ({ value, ...place }): Change => {
+      return { ...place, value: value === undefined ? null : JSON.stringify(value) };
+    });
+    this.waiting.clear();
+    this.nextCommit = undefined;
+    return this.store.write(this.accountId, changes);
+  }
+}

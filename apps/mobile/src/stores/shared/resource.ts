@@ -1,0 +1,65 @@
+import { isGone } from './failures';
+import { makeStore } from './make-store';
+import { FROM_CACHE, now, type Moment } from './moment';
+import type { Scope } from './scope';
+import { SyncTask, type LoadStatus } from './sync-task';
+
+interface Source<Value> {
+  cacheKey: string;
+  fetch(): Promise<Value>;
+  onValue?(value: Value, asOf: Moment): void;
+  onGone?(): void;
+}
+
+/** One value from the server: the cached copy first, then a fresh one. */
+export class Resource<Value> {
+  value: Value | undefined = undefined;
+  private asOf = FROM_CACHE;
+  private readonly scope: Scope;
+  private readonly source: Source<Value>;
+  private readonly task: SyncTask;
+
+  constructor(scope: Scope, source: Source<Value>) {
+    this.scope = scope;
+    this.source = source;
+    this.task = new SyncTask(scope, () => this.fetch());
+    makeStore(this);
+  }
+
+  get status(): LoadStatus {
+    return this.task.status(this.value !== undefined);
+  }
+
+  get error(): string | undefined {
+    return this.task.error;
+  }
+
+  /** Call when a screen shows it, and to retry. Never rejects. */
+  load(): Promise<void> {
+    return this.task.run();
+  }
+
+  set(value: Value | undefined, asOf = now()): void {
+    if (asOf < this.asOf) return;
+    this.asOf = asOf;
+    this.value = value;
+    if (asOf !== FROM_CACHE) this.scope.storage.save('cache', this.source.cacheKey, value);
+    if (value !== undefined) this.source.onValue?.(value, asOf);
+  }
+
+  private async fetch(): Promise<void> {
+    if (this.value === undefined) {
+      this.set(await this.scope.storage.get('cache', this.source.cacheKey), FROM_CACHE);
+    }
+    const asOf = now();
+    try {
+      this.set(await this.source.fetch(), asOf);
+    } catch (error) {
+      if (isGone(error)) {
+        this.set(undefined, asOf);
+        this.source.onGone?.();
+      }
+      throw error;
+    }
+  }
+}
