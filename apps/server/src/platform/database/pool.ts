@@ -13,7 +13,7 @@ export const CLOSE_TIMEOUT_SECONDS = 5;
 const INT8_OID = 20;
 
 /** The options that make both kinds of database behave alike. */
-export function poolOptions(logger: Logger): postgres.Options<{}> {
+export function poolOptions(logger: Logger): postgres.Options {
   return {
     // Counts and identities stay far below 2^53.
     types: { int8: { from: INT8_OID, parse: Number } },

@@ -27,7 +27,6 @@ export class Session implements DatabaseConnection {
   async executeQuery<R>({ sql, parameters }: CompiledQuery): Promise<QueryResult<R>> {
     if (parameters.length === 0 && sql.includes(';')) return this.#runScript(sql);
 
-    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- Kysely has typed them already
     const values = parameters as postgres.ParameterOrJSON<never>[];
     const result = await (this.#pinned ?? this.#pool).unsafe<R[]>(sql, values, {
       prepare: true,

@@ -1,0 +1,76 @@
+import { Failure, run } from './launcher/processes.js';
+import { servePhone } from './phone.ts';
+import { startPostgresServer } from './postgres-server.ts';
+import { MOBILE, runExpo, runServer, runTool } from './tools.ts';
+import { ensureWebBuild } from './web-build.ts';
+
+const TEST = { NODE_ENV: 'test' };
+
+/** The npm scripts, by name. */
+const commands: Record<string, (args: string[]) => Promise<void>> = {
+  async start(args) {
+    await ensureWebBuild();
+    await runServer(['start', ...args]);
+  },
+
+  phone: servePhone,
+
+  cli: runServer,
+
+  async test(args) {
+    await runTool('vitest', ['run', ...args], { env: TEST });
+    await runTool('jest', [], { cwd: MOBILE, env: TEST });
+  },
+
+  async 'test:postgres'(args) {
+    const test = (url: string) =>
+      runTool('vitest', ['run', '--project=server', '--project=stores', ...args], {
+        env: { ...TEST, TEST_DATABASE_URL: url },
+      });
+    const given = process.env['TEST_DATABASE_URL'];
+    if (given) return test(given);
+    const server = await startPostgresServer({ fsync: false, settings: ['max_connections = 300'] });
+    await test(server.url).finally(() => server.stop());
+  },
+
+  async 'test:browser'(args) {
+    await ensureWebBuild();
+    await runTool('playwright', ['test', '-c', 'e2e', ...args], { env: TEST });
+  },
+
+  bench: (args) => run(process.execPath, ['bench/main.ts', ...args]),
+
+  async 'export:native'(args) {
+    const output = '.expo/dist-native';
+    const platforms = ['--platform=android', '--platform=ios'];
+    console.error(`Bundling for Android and iOS into apps/mobile/${output}…`);
+    await runExpo(['export', ...platforms, '--output-dir', output, ...args], {
+      env: { NODE_ENV: 'production' },
+      quiet: true,
+    });
+  },
+
+  lint: () =>
+    runAll([
+      () => runTool('oxfmt', ['--check']),
+      () => runTool('oxlint', ['--type-aware', '--deny-warnings']),
+      () => run(process.execPath, ['scripts/imports/main.ts']),
+    ]),
+
+  format: (args) => runTool('oxfmt', args),
+
+  typecheck: () => runAll(['.', 'apps/mobile'].map((path) => () => runTool('tsc', ['-p', path]))),
+};
+
+export function runCommand(name: string, args: string[]): Promise<void> {
+  const command = commands[name];
+  if (!command) throw new Failure(`Name a command: ${Object.keys(commands).join(', ')}.`);
+  return command(args);
+}
+
+/** Goes on after a failed check, so that one run shows every finding. */
+async function runAll(checks: (() => Promise<void>)[]): Promise<void> {
+  const failures: unknown[] = [];
+  for (const check of checks) await check().catch((error: unknown) => failures.push(error));
+  if (failures.length > 0) throw failures[0];
+}
