@@ -35,3 +35,9 @@ export function errorCode(error: unknown): string | undefined {
 export function isDatabaseUnavailable(error: unknown): boolean {
   return UNAVAILABLE.has(errorCode(error) ?? '');
 }
+
+export function violates(error: unknown, constraint: string): boolean {
+  return (
+    error instanceof Error && 'constraint_name' in error && error.constraint_name === constraint
+  );
+}

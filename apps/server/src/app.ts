@@ -1,0 +1,98 @@
+import { isIPv6 } from 'node:net';
+import type { Logger } from 'pino';
+import { authHandlers, authJobs } from './features/auth/index.ts';
+import { catalogueHandlers, importInstitutions } from './features/catalogue/index.ts';
+import { createChat } from './features/chat/index.ts';
+import { connectionHandlers, connectionJobs } from './features/connections/index.ts';
+import { emailCodeJobs } from './features/email-codes/index.ts';
+import { feedHandlers } from './features/feed/index.ts';
+import { postHandlers } from './features/posts/index.ts';
+import { profileHandlers } from './features/profiles/index.ts';
+import { systemHandlers } from './features/system/index.ts';
+import { verificationHandlers } from './features/verification/index.ts';
+import { listen } from './http/listen.ts';
+import { forgetOldRequestKeys } from './http/replay.ts';
+import { createHttpServer } from './http/server.ts';
+import { SocketServer } from './http/socket-server.ts';
+import { Bus } from './platform/bus.ts';
+import type { Clock } from './platform/clock.ts';
+import type { Config } from './platform/config.ts';
+import type { Context } from './platform/context.ts';
+import { migrate } from './platform/database/migrate.ts';
+import { openDatabase } from './platform/database/open.ts';
+import { JobQueue } from './platform/job-queue.ts';
+import { createKeys } from './platform/keys.ts';
+import { createMailer } from './platform/mail.ts';
+import { RateLimits } from './platform/rate-limits.ts';
+import { loadSecret } from './platform/secret.ts';
+import { createSampleCampus } from './workflows/sample-campus/index.ts';
+
+const jobs = [...authJobs, ...emailCodeJobs, ...connectionJobs, forgetOldRequestKeys];
+
+export interface Surroundings {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  /** Shows something to whoever is at the terminal. */
+  print: (text: string) => void;
+}
+
+export interface App {
+  context: Context;
+  sockets: SocketServer;
+  /** The port in use, which differs from the setting when that is 0. */
+  port: number;
+  stop(): Promise<void>;
+}
+
+/** Opens, migrates and serves. Whatever was opened is closed again if a later step fails. */
+export async function startApp({ config, clock, logger, print }: Surroundings): Promise<App> {
+  await using opened = new AsyncDisposableStack();
+
+  const secret = config.serverSecret ?? (await loadSecret(config.dataDir));
+  const database = await openDatabase({ url: config.databaseUrl, dataDir: config.dataDir, logger });
+  opened.defer(() => database.close());
+  await migrate(database.db);
+
+  let port = config.port;
+  const linkHost = isIPv6(config.linkHost) ? `[${config.linkHost}]` : config.linkHost;
+  const context: Context = {
+    db: database.db,
+    clock,
+    config,
+    logger,
+    keys: createKeys(secret),
+    limits: new RateLimits(config.rateLimitScale, clock),
+    bus: new Bus(),
+    jobs: new JobQueue(database, jobs, logger),
+    mailer: createMailer(config, logger, print),
+    publicUrl: () => config.publicUrl ?? `http://${linkHost}:${port}`,
+    afterCommit: (action) => action(),
+  };
+  opened.defer(() => context.jobs.close());
+  await context.jobs.open();
+  await importInstitutions(context);
+  if (config.sampleData) await createSampleCampus(context);
+
+  const chat = createChat(context);
+  const http = await createHttpServer(context, {
+    ...systemHandlers,
+    ...authHandlers,
+    ...catalogueHandlers,
+    ...profileHandlers,
+    ...verificationHandlers,
+    ...connectionHandlers,
+    ...postHandlers,
+    ...feedHandlers,
+    ...chat.handlers,
+  });
+  opened.defer(() => http.close());
+  const sockets = new SocketServer(http.server, context, chat.frameHandlers);
+  opened.defer(() => sockets.close());
+
+  port = await listen(http, config);
+  await context.jobs.startWorking(context);
+
+  const running = opened.move();
+  return { context, sockets, port, stop: () => running.disposeAsync() };
+}

@@ -1,0 +1,109 @@
+import { PAGE_SIZE, type Conversation, type Person } from '@coursemate/contract';
+import { sql } from 'kysely';
+import { visibleConversations, visibleMessages } from '../../access/chat.ts';
+import { visibleUsers } from '../../access/users.ts';
+import type { Context } from '../../platform/context.ts';
+import type { Row } from '../../platform/database/tables.ts';
+import { isBefore, keyset, TimeAndId } from '../../platform/paging.ts';
+import { notFound } from '../../platform/problem.ts';
+import { PERSON_COLUMNS, presentPerson } from '../profiles/index.ts';
+import { presentMessage } from './present.ts';
+
+const pages = keyset(TimeAndId, PAGE_SIZE.conversations);
+
+function selectConversations({ db }: Context, viewerId: string) {
+  return db
+    .selectFrom(visibleConversations(viewerId).as('chat'))
+    .leftJoin('read_markers as marker', (join) =>
+      join.onRef('marker.conversation_id', '=', 'chat.id').on('marker.user_id', '=', viewerId),
+    )
+    .select(['chat.id', 'chat.kind', 'chat.rev', 'chat.active_at', 'chat.peer_id', 'chat.can_send'])
+    .select(['marker.read_seq']);
+}
+
+type ConversationRow = Awaited<
+  ReturnType<ReturnType<typeof selectConversations>['execute']>
+>[number];
+
+/** Each conversation's last message and unread count, as they stood at the `rev` already read. */
+async function loadPreviews({ db }: Context, viewerId: string, chats: ConversationRow[]) {
+  const { rows } = await sql<Row<'messages'> & { unread_count: number }>`
+    select latest.*, (
+      select count(*) from ${visibleMessages(viewerId)} m
+      where m.conversation_id = chat.id and m.seq > chat.read_seq and m.seq <= chat.rev
+        and m.sender_id is distinct from ${viewerId}
+    ) as unread_count
+    from unnest(
+      ${chats.map((chat) => chat.id)}::uuid[],
+      ${chats.map((chat) => chat.rev)}::int[],
+      ${chats.map((chat) => chat.read_seq ?? 0)}::int[]
+    ) as chat (id, rev, read_seq), lateral (
+      select * from ${visibleMessages(viewerId)} m
+      where m.conversation_id = chat.id and m.seq <= chat.rev
+      order by m.seq desc limit 1
+    ) latest
+  `.execute(db);
+  return new Map(rows.map((row) => [row.conversation_id, row]));
+}
+
+async function loadPeers({ db }: Context, viewerId: string, chats: ConversationRow[]) {
+  const rows = await db
+    .selectFrom(visibleUsers(viewerId).as('person'))
+    .select(PERSON_COLUMNS)
+    .where(sql<boolean>`person.id = any (${chats.flatMap((chat) => chat.peer_id ?? [])}::uuid[])`)
+    .execute();
+  return new Map<string | null, Person>(rows.map((row) => [row.id, presentPerson(row.id, row)]));
+}
+
+/** Loads what the rows refer to in two queries, however many they are. */
+async function conversationPresenter(context: Context, viewerId: string, chats: ConversationRow[]) {
+  const [previews, peers] = await Promise.all([
+    loadPreviews(context, viewerId, chats),
+    loadPeers(context, viewerId, chats),
+  ]);
+  return (chat: ConversationRow): Conversation => {
+    const preview = previews.get(chat.id);
+    return {
+      id: chat.id,
+      kind: chat.kind,
+      peer: peers.get(chat.peer_id) ?? null,
+      lastMessage: preview ? presentMessage(preview, viewerId) : null,
+      unreadCount: preview?.unread_count ?? 0,
+      readSeq: chat.read_seq ?? 0,
+      rev: chat.rev,
+      canSend: chat.can_send,
+    };
+  };
+}
+
+export async function listConversations(context: Context, viewerId: string, cursor?: string) {
+  const rows = await selectConversations(context, viewerId)
+    // Until something is said, only the student who opened a conversation knows of it.
+    .where((where) => where('chat.rev', '>', 0).or('marker.read_seq', 'is not', null))
+    .where(isBefore('chat.active_at', 'chat.id', pages.read(cursor)))
+    .orderBy('chat.active_at', 'desc')
+    .orderBy('chat.id', 'desc')
+    .limit(sql.lit(pages.limit))
+    .execute();
+  const present = await conversationPresenter(context, viewerId, rows);
+  return pages.page(rows, (row) => [row.active_at.getTime(), row.id], present);
+}
+
+export async function requireConversation(context: Context, viewerId: string, id: string) {
+  const row = await selectConversations(context, viewerId)
+    .where('chat.id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound('conversation');
+  return (await conversationPresenter(context, viewerId, [row]))(row);
+}
+
+/** The conversation's counter, or a 404 if the viewer cannot see it. */
+export async function requireRev({ db }: Context, viewerId: string, id: string): Promise<number> {
+  const row = await db
+    .selectFrom(visibleConversations(viewerId).as('chat'))
+    .select('rev')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound('conversation');
+  return row.rev;
+}

@@ -1,0 +1,3 @@
+export { acceptConnection, requestConnection } from './commands.ts';
+export { connectionJobs } from './jobs.ts';
+export { connectionHandlers } from './routes.ts';

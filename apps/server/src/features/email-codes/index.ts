@@ -1,0 +1,3 @@
+export { cancelCodes, redeemCode, sendCode } from './commands.ts';
+export { emailCodeJobs } from './jobs.ts';
+export { loadCodeState } from './queries.ts';

@@ -1,0 +1,48 @@
+import type { ProfileFields } from '@coursemate/contract';
+import { transact, type Context } from '../../platform/context.ts';
+import { fieldProblem } from '../../platform/problem.ts';
+import { findInstitution, requireKnownTags } from '../catalogue/index.ts';
+import { searchNameOf } from './search.ts';
+
+/** Makes one account's changes take turns for the rest of the transaction. */
+export function lockAccount(tx: Context, userId: string) {
+  return tx.db
+    .selectFrom('users')
+    .select(['institution_id', 'verification_status', 'profile_complete'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateProfile(context: Context, userId: string, changes: Partial<ProfileFields>) {
+  const { displayName, institutionId, interests, goals } = changes;
+  return transact(context, async (tx) => {
+    const account = await lockAccount(tx, userId);
+    const changesSchool = institutionId !== undefined && institutionId !== account.institution_id;
+    if (changesSchool && !(await findInstitution(tx, institutionId))) {
+      throw fieldProblem('institutionId', 'Choose your school from the list.');
+    }
+    if (changesSchool && account.verification_status === 'verified') {
+      const message = 'You were verified at your current school, so it cannot be changed here.';
+      throw fieldProblem('institutionId', message, 'conflict');
+    }
+    await tx.db
+      .updateTable('users')
+      .set({
+        display_name: displayName,
+        search_name: displayName && searchNameOf(displayName),
+        institution_id: institutionId,
+        faculty: changes.faculty,
+        course_name: changes.courseName,
+        level: changes.level,
+        interests: interests && requireKnownTags('interests', interests),
+        goals: goals && requireKnownTags('goals', goals),
+        learning_style: changes.learningStyle,
+        bio: changes.bio,
+        // Whatever was pending was for the old school.
+        verification_status: changesSchool ? 'unverified' : account.verification_status,
+      })
+      .where('id', '=', userId)
+      .execute();
+  });
+}

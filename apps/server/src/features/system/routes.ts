@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+import type { Handlers } from '../../http/handlers.ts';
+import { buildOpenApi } from '../../http/openapi.ts';
+
+let openApi: object | undefined;
+
+export const systemHandlers = {
+  async health({ db }) {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' as const };
+  },
+  getConfig: ({ config }) => config.flags,
+  getOpenApi: () => (openApi ??= buildOpenApi()),
+} satisfies Partial<Handlers>;

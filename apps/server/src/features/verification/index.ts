@@ -1,0 +1,2 @@
+export { markVerified } from './commands.ts';
+export { verificationHandlers } from './routes.ts';

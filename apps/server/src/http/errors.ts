@@ -1,0 +1,37 @@
+import { MAX_BODY_BYTES } from '@coursemate/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { isDatabaseUnavailable } from '../platform/database/errors.ts';
+import { fieldProblem, Problem } from '../platform/problem.ts';
+
+const RefusedByFastify = z.object({
+  statusCode: z.int().min(400).max(499),
+  code: z.unknown().optional(),
+});
+
+function toProblem(error: unknown): Problem {
+  if (error instanceof Problem) return error;
+  if (isDatabaseUnavailable(error)) {
+    return new Problem('busy', 'We are busy just now. Please try again shortly.');
+  }
+  const { data: refusal } = RefusedByFastify.safeParse(error);
+  if (!refusal) return new Problem('server_error', 'Something went wrong on our side. Try again.');
+
+  if (refusal.statusCode === 413) {
+    const most = `${MAX_BODY_BYTES / 2 ** 20} MB`;
+    return fieldProblem('body', `That is too large. A request can be ${most}.`, 'too_large');
+  }
+  if (refusal.statusCode === 415) {
+    return fieldProblem('content-type', 'Send the body as application/json.', 'wrong_type');
+  }
+  return String(refusal.code).startsWith('FST_ERR_CTP')
+    ? fieldProblem('body', 'The request body is not valid JSON.')
+    : fieldProblem('url', 'That address or request is not valid.');
+}
+
+export function replyWithError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, body } = toProblem(error);
+  if (status >= 500) request.log.error({ err: error }, 'a request failed');
+  if (body.retryAt) reply.header('retry-after', new Date(body.retryAt).toUTCString());
+  void reply.status(status).send(body);
+}

@@ -1,0 +1,36 @@
+import type { Access } from '@coursemate/contract';
+import { sql } from 'kysely';
+import type { Context } from '../platform/context.ts';
+import type { Row } from '../platform/database/tables.ts';
+import { Problem } from '../platform/problem.ts';
+
+export interface Viewer {
+  id: string;
+  signInId: string;
+}
+
+export function notSignedIn(): Problem {
+  return new Problem('not_signed_in', 'Please sign in again.');
+}
+
+/** Who a token names. Whether they may do anything is for `admit` to say. */
+export function readAccessToken(context: Context, token: string | undefined): Viewer {
+  const claims = token ? context.keys.access.read(token) : undefined;
+  if (!claims || claims.exp * 1000 <= context.clock.now().getTime()) throw notSignedIn();
+  return { id: claims.sub, signInId: claims.sid };
+}
+
+/** Standing comes from the database on every call, so a token never outlasts it. */
+export async function admit(context: Context, viewer: Viewer, access: Access): Promise<void> {
+  const { rows } = await sql<Pick<Row<'users'>, 'verification_status' | 'is_active'>>`
+    select u.verification_status, u.is_active
+    from sign_ins s join users u on u.id = s.user_id
+    where s.id = ${viewer.signInId}
+  `.execute(context.db);
+  const [standing] = rows;
+  if (!standing) throw notSignedIn();
+  if (access !== 'verified' || standing.is_active) return;
+  throw standing.verification_status === 'verified'
+    ? new Problem('not_allowed', 'Your account cannot do this at the moment.')
+    : new Problem('not_verified', 'Verify that you are a student first.');
+}

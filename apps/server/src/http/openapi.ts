@@ -1,0 +1,66 @@
+import { ErrorBody, PRODUCT_NAME, routes, type Route } from '@coursemate/contract';
+import * as z from 'zod';
+import manifest from '../../package.json' with { type: 'json' };
+
+const ACCESS_NOTES = {
+  public: 'Needs no sign-in.',
+  signedIn: 'Needs a sign-in.',
+  verified: 'Needs a verified student.',
+};
+
+/** Replies are described as inputs are, open to more fields, since later versions add some. */
+function jsonSchema(schema: z.ZodType) {
+  const { $schema: _dialect, ...described } = z.toJSONSchema(schema, { io: 'input' });
+  return described;
+}
+
+const json = (schema: object) => ({ content: { 'application/json': { schema } } });
+
+function parametersIn(place: 'path' | 'query', schema: z.ZodObject | undefined) {
+  const { properties = {}, required = [] } = schema ? jsonSchema(schema) : {};
+  return Object.entries(properties).map(([name, property]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema: property,
+  }));
+}
+
+function operation(operationId: string, route: Route) {
+  const requestKey = { name: 'Idempotency-Key', in: 'header', schema: { type: 'string' } };
+  return {
+    operationId,
+    summary: route.summary,
+    description: ACCESS_NOTES[route.access],
+    security: route.access === 'public' ? [] : [{ accessToken: [] }],
+    parameters: [
+      ...parametersIn('path', route.params),
+      ...parametersIn('query', route.query),
+      ...(route.replayable ? [requestKey] : []),
+    ],
+    requestBody: route.body && { required: true, ...json(jsonSchema(route.body)) },
+    responses: {
+      ...(route.reply
+        ? { 200: { description: 'Success', ...json(jsonSchema(route.reply)) } }
+        : { 204: { description: 'Done' } }),
+      default: { description: 'An error', ...json({ $ref: '#/components/schemas/Error' }) },
+    },
+  };
+}
+
+export function buildOpenApi() {
+  const paths: Record<string, Record<string, object>> = {};
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    const path = (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {});
+    path[route.method.toLowerCase()] = operation(name, route);
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: `${PRODUCT_NAME} API`, version: manifest.version },
+    paths,
+    components: {
+      schemas: { Error: jsonSchema(ErrorBody) },
+      securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { constants } from 'node:zlib';
+import { APP_PATH, MAX_BODY_BYTES } from '@coursemate/contract';
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Context } from '../platform/context.ts';
+import { notFound } from '../platform/problem.ts';
+import { bindRoutes } from './bind-routes.ts';
+import { replyWithError } from './errors.ts';
+import type { Handlers } from './handlers.ts';
+import { serveWebApp } from './web-app.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    declared?: true;
+  }
+}
+
+/** Few and short, since a student pays for them with every reply. Pages get the full set. */
+function baseHeaders({ config }: Context) {
+  return {
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    ...(config.publicUrl?.startsWith('https:') && {
+      'strict-transport-security': 'max-age=31536000',
+    }),
+  };
+}
+
+async function serveApi(api: FastifyInstance, context: Context, handlers: Handlers) {
+  api.addHook('onRoute', ({ url, config }) => {
+    if (!config?.declared) throw new Error(`${url} is not declared in the contract.`);
+  });
+  api.removeContentTypeParser('text/plain');
+  await api.register(etag, { weak: true });
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+    globalDecompression: false,
+  });
+  bindRoutes(api, context, handlers);
+}
+
+export async function createHttpServer(context: Context, handlers: Handlers) {
+  const logger: FastifyBaseLogger = context.logger;
+  const server = Fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 120_000,
+    frameworkErrors: replyWithError,
+  });
+  server.setErrorHandler(replyWithError);
+  server.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
+
+  const headers = baseHeaders(context);
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers);
+    // Many clients name a content type even when they send no body.
+    const { 'content-length': length = '0', 'transfer-encoding': chunked } = request.headers;
+    if (length === '0' && !chunked) delete request.headers['content-type'];
+    done();
+  });
+  server.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, not the address: a query string holds what a student typed.
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+      userId: request.viewer?.id,
+    });
+    done();
+  });
+
+  for (const path of ['/', APP_PATH]) {
+    server.get(path, (_request, reply) => reply.redirect(`${APP_PATH}/`));
+  }
+  await server.register((api) => serveApi(api, context, handlers));
+  await server.register(serveWebApp, { prefix: `${APP_PATH}/` });
+  return server;
+}

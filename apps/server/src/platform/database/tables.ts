@@ -1,0 +1,137 @@
+import type {
+  AgeBand,
+  Audience,
+  InstitutionType,
+  LearningStyle,
+  Level,
+  PostType,
+  VerificationStatus,
+} from '@coursemate/contract';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+
+type Moderation = Generated<'shown' | 'hidden' | 'removed'>;
+
+export type CodePurpose = 'school' | 'sign-in';
+
+export interface Tables {
+  institutions: {
+    id: string;
+    name: string;
+    short_name: string | null;
+    aliases: string[];
+    type: InstitutionType;
+    category: string;
+    state: string;
+    email_domains: string[];
+    unconfirmed_domains: string[];
+    search_names: string[];
+    search_text: string;
+  };
+  users: {
+    id: string;
+    age_band: AgeBand;
+    display_name: string | null;
+    search_name: string | null;
+    institution_id: string | null;
+    faculty: string | null;
+    course_name: string | null;
+    level: Level | null;
+    interests: Generated<string[]>;
+    goals: Generated<string[]>;
+    learning_style: LearningStyle | null;
+    bio: Generated<string>;
+    verification_status: Generated<VerificationStatus>;
+    is_sample: boolean;
+    created_at: Date;
+    verified_at: Date | null;
+    suspended_at: Date | null;
+    deletion_requested_at: Date | null;
+    profile_complete: GeneratedAlways<boolean>;
+    is_active: GeneratedAlways<boolean>;
+  };
+  credentials: {
+    user_id: string;
+    email: string;
+    email_confirmed: Generated<boolean>;
+    password_hash: string;
+    school_email: string | null;
+    school_mailbox: string | null;
+    sign_up_key: string | null;
+    terms_accepted_at: Date;
+    guardian_consent_at: Date | null;
+  };
+  sign_ins: {
+    id: string;
+    user_id: string;
+    generation: Generated<number>;
+    created_at: Date;
+    refreshed_at: Date;
+  };
+  password_resets: { id: string; user_id: string; email: string; expires_at: Date };
+  email_codes: {
+    id: string;
+    user_id: string;
+    purpose: CodePurpose;
+    email: string;
+    spent: Generated<boolean>;
+    created_at: Date;
+    expires_at: Date;
+  };
+  code_attempts: {
+    user_id: string;
+    purpose: CodePurpose;
+    misses: number;
+    locked_until: Date | null;
+  };
+  connections: {
+    low_id: string;
+    high_id: string;
+    requester_id: string;
+    status: 'pending' | 'accepted' | 'declined';
+    requested_at: Date;
+    accepted_at: Date | null;
+  };
+  blocks: { blocker_id: string; blocked_id: string; created_at: Date };
+  posts: {
+    id: string;
+    position: GeneratedAlways<number>;
+    author_id: string;
+    type: PostType;
+    text: string;
+    audience: Audience;
+    like_count: Generated<number>;
+    comment_count: Generated<number>;
+    moderation: Moderation;
+    created_at: Date;
+  };
+  conversations: {
+    id: string;
+    kind: 'direct';
+    low_id: string | null;
+    high_id: string | null;
+    rev: Generated<number>;
+    active_at: Date;
+  };
+  messages: {
+    id: string;
+    conversation_id: string;
+    seq: number;
+    rev: number;
+    sender_id: string | null;
+    client_id: string;
+    text: string;
+    moderation: Moderation;
+    sent_at: Date;
+  };
+  read_markers: { user_id: string; conversation_id: string; read_seq: number };
+  request_keys: {
+    user_id: string;
+    key: string;
+    fingerprint: string;
+    reply: string | null;
+    created_at: Date;
+  };
+  schedules: { job: string; due_at: Date };
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

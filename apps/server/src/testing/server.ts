@@ -1,0 +1,72 @@
+import { startApp } from '../app.ts';
+import { readConfig } from '../platform/config.ts';
+import { createLogger } from '../platform/logger.ts';
+import { createTestDatabase } from './database.ts';
+import { Mailbox } from './mailbox.ts';
+import { enrolment } from './students.ts';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Stands still unless a test moves it. */
+function createTestClock() {
+  let time = Date.now();
+  return {
+    now: () => new Date(time),
+    advance: (milliseconds: number) => void (time += milliseconds),
+  };
+}
+
+/** The whole server in this process, on a free port, with an empty database of its own. */
+export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
+  const database = await createTestDatabase();
+  const clock = createTestClock();
+  const logs: string[] = [];
+  const printed: string[] = [];
+  const start = (port: number) =>
+    startApp({
+      config: readConfig({
+        PORT: String(port),
+        DATA_DIR: database.dataDir,
+        DATABASE_URL: database.url,
+        SAMPLE_DATA: 'off',
+        ...settings,
+      }),
+      clock,
+      logger: createLogger('info', {
+        write(line) {
+          logs.push(line);
+          if (process.env['TEST_LOGS']) process.stderr.write(line);
+        },
+      }),
+      print: (text) => printed.push(text),
+    });
+
+  let app = await start(0);
+  const url = `http://127.0.0.1:${app.port}`;
+  const mailbox = new Mailbox(database.dataDir);
+  return {
+    url,
+    clock,
+    mailbox,
+    logs,
+    printed,
+    database,
+    ...enrolment(url, mailbox),
+    get app() {
+      return app;
+    },
+    get db() {
+      return app.context.db;
+    },
+    /** Stops, runs `meanwhile`, and starts again on the same port and data. */
+    async restart(meanwhile?: () => unknown) {
+      await app.stop();
+      await meanwhile?.();
+      app = await start(app.port);
+    },
+    async stop() {
+      await app.stop();
+      await database.remove();
+    },
+  };
+}
