@@ -20,7 +20,7 @@ export async function servePhone(expoArgs: string[]): Promise<void> {
   const stopping = new AbortController();
   const stop = stopping.signal;
   const both = [
-    runServer(['start', '--lan'], { stop }),
+    runServer(['start', '--lan', address], { stop }),
     runExpo(['start', '--lan', ...expoArgs], {
       stop,
       env: {

@@ -29,6 +29,7 @@ export async function openEmbedded(dataDir: string, logger: Logger): Promise<Poo
     max: 1,
     max_lifetime: null,
     ssl: false,
+    host: 'embedded',
     user: 'postgres',
     database: 'postgres',
     socket() {
