@@ -100,8 +100,8 @@ export class Account {
     const { network, signal } = this.scope;
     const options = { signal, fireImmediately: true };
     reaction(
-      () => network.foreground,
-      (foreground) => foreground && void this.refresh(),
+      () => network.active,
+      (active) => active && void this.refresh(),
       options,
     );
     reaction(

@@ -26,7 +26,7 @@ export class Link {
     const { network, signal } = scope;
     // A socket can die silently while the phone sleeps or changes network.
     reaction(
-      () => network.online && network.foreground,
+      () => network.active,
       (active) => active && this.probe(),
       { signal },
     );

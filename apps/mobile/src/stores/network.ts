@@ -21,6 +21,11 @@ export class Network {
     makeStore(this);
   }
 
+  /** Turning true means that we may have missed something. */
+  get active(): boolean {
+    return this.online && this.foreground;
+  }
+
   /** The same client, with the fate of each call taken as evidence. */
   watch(client: Client): Client {
     return aroundCalls(client, async (call) => {

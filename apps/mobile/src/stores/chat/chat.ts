@@ -191,7 +191,10 @@ export class Chat {
   private create(summary: Conversation, asOf: Moment): ConversationModel {
     const { scope, outbox } = this;
     const { id } = summary;
-    const thread = new Thread(scope, summary, () => void this.fetchOne(id));
+    const thread = new Thread(scope, summary, {
+      refreshSummary: () => void this.fetchOne(id),
+      forget: () => this.forget(id),
+    });
     const conversation = new ConversationModel(scope, thread, outbox, this.drafts.message(id));
     const stopSaving = reaction(
       (): Saved => ({ summary: thread.current, confirmedReadSeq: thread.marker.confirmedSeq }),

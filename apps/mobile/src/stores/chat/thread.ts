@@ -1,9 +1,15 @@
 import type { Conversation, Message } from '@coursemate/contract';
+import { isGone } from '../shared/failures';
 import { makeStore } from '../shared/make-store';
 import type { Scope } from '../shared/scope';
 import { SyncTask } from '../shared/sync-task';
 import { History } from './history';
 import { ReadMarker } from './read-marker';
+
+interface Owner {
+  refreshSummary(): void;
+  forget(): void;
+}
 
 /**
  * What the server holds of one conversation. Two accounts of it arrive separately, the summary
@@ -17,13 +23,13 @@ export class Thread {
   /** The highest counter that anything has mentioned. */
   private head: number;
   private readonly userId: string;
-  private readonly refreshSummary: () => void;
+  private readonly owner: Owner;
 
-  constructor(scope: Scope, summary: Conversation, refreshSummary: () => void) {
+  constructor(scope: Scope, summary: Conversation, owner: Owner) {
     this.summary = summary;
     this.head = summary.rev;
     this.userId = scope.userId;
-    this.refreshSummary = refreshSummary;
+    this.owner = owner;
     this.history = new History(scope, summary.id);
     this.marker = new ReadMarker(scope, summary.id);
     this.sync = new SyncTask(scope, () => this.catchUp());
@@ -86,13 +92,18 @@ export class Thread {
   }
 
   private async catchUp(): Promise<void> {
-    await this.history.catchUp(() => this.head);
+    try {
+      await this.history.catchUp(() => this.head);
+    } catch (error) {
+      if (isGone(error)) this.owner.forget();
+      throw error;
+    }
     if ((this.history.rev ?? 0) > this.summary.rev) this.recount();
   }
 
   /** Only the server can count unread messages that are older than the history. */
   private recount(): void {
-    if (!this.historyHoldsAllUnread) this.refreshSummary();
+    if (!this.historyHoldsAllUnread) this.owner.refreshSummary();
   }
 
   private countOthersAfter(seq: number): number {
