@@ -51,6 +51,11 @@ export class AppStore {
     return this.network.online;
   }
 
+  /** Asks the API now, instead of at the next scheduled try. Never rejects. */
+  checkConnection(): Promise<void> {
+    return this.network.check();
+  }
+
   /** Resolves once `session.stage` is known. It never waits for the network. */
   async start(): Promise<void> {
     const { network, platform, session } = this;

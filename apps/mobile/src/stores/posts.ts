@@ -2,6 +2,7 @@ import { PAGE_SIZE, type NewPost, type Page, type Post } from '@coursemate/contr
 import type { Drafts } from './drafts';
 import type { People } from './people';
 import { PostModel } from './post';
+import { Lookup } from './shared/lookup';
 import { now, type Moment } from './shared/moment';
 import { PagedList, type List } from './shared/paged-list';
 import { nextAttempt } from './shared/request-key';
@@ -36,6 +37,14 @@ export class Posts {
       );
     this.byAuthor.set(id, list);
     return list;
+  }
+
+  /** One post, for its own screen to keep. */
+  lookUp(id: string): Lookup<PostModel> {
+    return new Lookup(this.scope, this.byId.get(id), async () => {
+      const asOf = now();
+      return this.adopt(await this.scope.api.getPost({ params: { id } }), asOf);
+    });
   }
 
   /** Safe to call again after a failure, even after a restart. Success clears `drafts.post`. */

@@ -4,6 +4,7 @@ import type { Drafts } from '../drafts';
 import type { Link } from '../link';
 import type { People } from '../people';
 import { inBackground, isGone } from '../shared/failures';
+import { Lookup } from '../shared/lookup';
 import { makeStore } from '../shared/make-store';
 import { FROM_CACHE, now, type Moment } from '../shared/moment';
 import type { Scope } from '../shared/scope';
@@ -80,6 +81,11 @@ export class Chat {
   /** For a link to a conversation that `get` does not know. Rejects with 404 if there is none. */
   async find(id: string): Promise<ConversationModel> {
     return this.get(id) ?? this.adopt(await this.scope.api.getConversation({ params: { id } }));
+  }
+
+  /** `find`, with a status for a screen to show. */
+  lookUp(id: string): Lookup<ConversationModel> {
+    return new Lookup(this.scope, this.get(id), () => this.find(id));
   }
 
   /** The conversation with a connection. Works offline if we have one already. */
