@@ -27,8 +27,8 @@
       #root {
         display: flex;
       }
-      /* The splash, until the app has drawn something. */
-      #root:empty {
+      /* The splash, which the app covers once it has drawn something. */
+      #root {
         background: #0a4630 url('/app/mark.svg') center / 240px no-repeat;
       }
       /* Fields draw their own focus, and grow with their text as they do on a phone. */

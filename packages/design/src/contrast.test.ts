@@ -14,13 +14,13 @@ function contrast(one, other) {
 }
 
 const PAGES = ['background', 'sunken', 'raised', 'pressed'];
-const SOFT = ['actionSoft', 'attentionSoft', 'dangerSoft'];
+const SOFT = ['actionSoft', 'ownBubble', 'attentionSoft', 'dangerSoft'];
 
 const TEXT_ON = {
   text: [...PAGES, ...SOFT],
   textMuted: [...PAGES, ...SOFT],
   action: [...PAGES, ...SOFT],
-  danger: [...PAGES, 'dangerSoft', 'actionSoft'],
+  danger: [...PAGES, 'dangerSoft', 'ownBubble'],
   attentionText: [...PAGES, 'attentionSoft'],
   onAction: ['action', 'actionPressed'],
   onAttention: ['attention'],

@@ -14,6 +14,7 @@ const light = {
   actionPressed: '#07452C',
   onAction: '#FFFFFF',
   actionSoft: '#DCEFE2',
+  ownBubble: '#CFEBD8',
   /** The exercise-book cover: the welcome screen, the icon and the splash. */
   cover: '#0A4630',
   onCover: '#F7F4E8',
@@ -43,6 +44,7 @@ const dark: Palette = {
   actionPressed: '#93E0B8',
   onAction: '#04281A',
   actionSoft: '#173B2B',
+  ownBubble: '#174531',
   cover: '#0A3524',
   onCover: '#F7F4E8',
   spine: '#07281B',
@@ -107,6 +109,8 @@ export const size = {
   stroke: { rule: 1, focus: 2, margin: 3 },
   /** The widest that a form or a sheet gets. */
   form: 440,
+  /** The name label on the cover. */
+  label: 280,
   rail: 200,
   /** The widest that a column of text gets. */
   column: 640,

@@ -63,9 +63,13 @@ export function Button(props: ButtonProps) {
 interface IconButtonProps extends PressProps {
   glyph: Glyph;
   filled?: boolean;
+  /** Inside a field, where it should not outshine the text. */
+  quiet?: boolean;
 }
 
-export function IconButton({ glyph, label, onPress, filled, busy, disabled }: IconButtonProps) {
+export function IconButton(props: IconButtonProps) {
+  const { glyph, label, onPress, filled, quiet, busy, disabled } = props;
+  const ink = quiet ? 'textMuted' : 'text';
   const styles = useStyles();
   return (
     <Touchable
@@ -79,7 +83,11 @@ export function IconButton({ glyph, label, onPress, filled, busy, disabled }: Ic
       {busy ? (
         <Spinner />
       ) : (
-        <Icon glyph={glyph} size={filled ? 'md' : 'lg'} color={filled ? 'onAction' : 'text'} />
+        <Icon
+          glyph={glyph}
+          size={filled || quiet ? 'md' : 'lg'}
+          color={filled ? 'onAction' : ink}
+        />
       )}
     </Touchable>
   );

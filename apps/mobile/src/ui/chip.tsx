@@ -1,10 +1,13 @@
 import { radius, size, space } from '@coursemate/design';
+import type { Glyph } from './glyphs';
+import { Icon } from './icon';
 import { Text } from './text';
 import { themed } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;
+  glyph?: Glyph;
   role: 'checkbox' | 'radio';
   checked: boolean;
   onPress: () => void;
@@ -12,7 +15,7 @@ interface ChipProps {
 }
 
 /** One of many short choices. Chosen is filled, so it differs by more than hue and keeps its width. */
-export function Chip({ label, checked, ...press }: ChipProps) {
+export function Chip({ label, glyph, checked, ...press }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -21,6 +24,7 @@ export function Chip({ label, checked, ...press }: ChipProps) {
       pressedStyle={checked ? styles.checkedPressed : undefined}
       {...press}
     >
+      {glyph && <Icon glyph={glyph} size="sm" color={checked ? 'onAction' : 'text'} />}
       <Text variant="label" color={checked ? 'onAction' : 'text'} centered>
         {label}
       </Text>
@@ -33,7 +37,10 @@ const useStyles = themed((colors) => ({
     minHeight: size.target,
     minWidth: size.target + space.xl,
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.md,

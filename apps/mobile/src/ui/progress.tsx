@@ -16,6 +16,7 @@ export function Progress({ step, total }: { step: number; total: number }) {
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={step}
+      style={styles.steps}
     >
       {Array.from({ length: total }, (_, index) => (
         <View
@@ -28,6 +29,7 @@ export function Progress({ step, total }: { step: number; total: number }) {
 }
 
 const useStyles = themed((colors) => ({
+  steps: { paddingRight: space.sm },
   step: { flex: 1, height: space.xs, borderRadius: radius.round, backgroundColor: colors.line },
   done: { backgroundColor: colors.action },
   current: { backgroundColor: colors.attention },

@@ -5,6 +5,7 @@ import { IconButton } from './button';
 import { Search, X } from './glyphs';
 import { Icon } from './icon';
 import { Input } from './input';
+import { Spinner } from './spinner';
 import { Inline } from './stack';
 import { themed } from './theme';
 
@@ -13,10 +14,10 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChange: (text: string) => void;
-  autoFocus?: boolean;
+  busy?: boolean;
 }
 
-export function SearchField({ label, placeholder, value, onChange, autoFocus }: SearchFieldProps) {
+export function SearchField({ label, placeholder, value, onChange, busy }: SearchFieldProps) {
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
@@ -29,7 +30,6 @@ export function SearchField({ label, placeholder, value, onChange, autoFocus }: 
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        autoFocus={autoFocus}
         autoComplete="off"
         autoCorrect={false}
         inputMode="search"
@@ -37,7 +37,10 @@ export function SearchField({ label, placeholder, value, onChange, autoFocus }: 
         maxLength={LIMITS.search.max}
         style={styles.input}
       />
-      {value !== '' && <IconButton glyph={X} label="Clear search" onPress={() => onChange('')} />}
+      {busy && <Spinner />}
+      {value !== '' && (
+        <IconButton quiet glyph={X} label="Clear search" onPress={() => onChange('')} />
+      )}
     </Inline>
   );
 }

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { createPlatform } from './src/platform/create-platform';
+import { App } from './src/shell/app';
+import { AppStore } from './src/stores/app';
+
+void preventAutoHideAsync();
+
+const store = new AppStore(createPlatform());
+void store.start();
+
+registerRootComponent(() => createElement(App, { store }));

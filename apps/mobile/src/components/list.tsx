@@ -1,0 +1,113 @@
+import { space } from '@coursemate/design';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement, Ref } from 'react';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { IconButton } from '../ui/button';
+import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
+import { RefreshCw } from '../ui/glyphs';
+import { Notice } from '../ui/notice';
+import type { SkeletonShape } from '../ui/skeleton';
+import { Spinner } from '../ui/spinner';
+import { useColors } from '../ui/theme';
+import { useApp } from './app-context';
+import { NotReady, type Loadable } from './not-ready';
+import { useCommand } from './use-command';
+import { useLoad } from './use-load';
+
+interface Source extends Loadable {
+  refresh(): Promise<void>;
+  readonly loadingMore?: boolean;
+  readonly moreError?: string | undefined;
+  loadMore?(): Promise<void>;
+}
+
+interface ListProps<Item> {
+  source: Source;
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  empty: EmptyStateProps;
+  shape?: SkeletonShape;
+  header?: ReactElement;
+  /** For a screen that shows more than the list. */
+  onRefresh?: () => Promise<void>;
+  listRef?: Ref<FlashListRef<Item>>;
+}
+
+/** A store's list in all of its states. It loads when shown, pages, and refreshes on a pull. */
+export const List = observer(function List<Item extends { id: string }>(props: ListProps<Item>) {
+  const { source, items, renderItem, empty, shape, header, listRef } = props;
+  const { status, error, loadingMore, moreError } = source;
+  const { online } = useApp();
+  const colors = useColors();
+  const pull = useCommand();
+  useLoad(source);
+
+  const refresh = () => pull.run(props.onRefresh ?? (() => source.refresh()));
+  const loadMore = () => void source.loadMore?.();
+
+  return (
+    <>
+      {online && error && items.length > 0 ? (
+        <Notice danger action={{ label: 'Try again', busy: pull.busy, onPress: refresh }}>
+          {error}
+        </Notice>
+      ) : null}
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        // These lists grow at the top, where what is new should be seen.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={
+          Platform.OS === 'web' ? undefined : (
+            <RefreshControl
+              refreshing={pull.busy}
+              onRefresh={refresh}
+              tintColor={colors.action}
+              colors={[colors.action]}
+              progressBackgroundColor={colors.raised}
+            />
+          )
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          status === 'ready' ? (
+            <EmptyState {...empty} />
+          ) : (
+            <NotReady source={source} shape={shape} />
+          )
+        }
+        ListFooterComponent={<MoreToCome busy={loadingMore} error={moreError} onRetry={loadMore} />}
+      />
+    </>
+  );
+});
+
+interface MoreToComeProps {
+  busy: boolean | undefined;
+  error: string | undefined;
+  onRetry: () => void;
+}
+
+/** The end of a list at which the next page arrives. */
+export function MoreToCome({ busy, error, onRetry }: MoreToComeProps) {
+  if (error && !busy)
+    return <Notice action={{ label: 'Try again', onPress: onRetry }}>{error}</Notice>;
+  return <View style={styles.end}>{busy && <Spinner />}</View>;
+}
+
+/** The web has no pull to refresh, so a header offers this instead. */
+export function RefreshButton({ onRefresh }: { onRefresh: () => Promise<void> }) {
+  const { busy, run } = useCommand();
+  if (Platform.OS !== 'web') return null;
+  return (
+    <IconButton glyph={RefreshCw} label="Refresh" busy={busy} onPress={() => run(onRefresh)} />
+  );
+}
+
+const styles = StyleSheet.create({ end: { height: space.xxxl, justifyContent: 'center' } });

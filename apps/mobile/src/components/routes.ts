@@ -1,0 +1,37 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = { Feed: undefined; Chats: undefined; Me: undefined };
+
+export type ConnectionsTab = 'connections' | 'received' | 'sent';
+
+/** Every screen and its parameters. Which of them exist depends on the session's stage. */
+export type Routes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  Terms: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: undefined;
+  Onboarding: { step: number } | undefined;
+  Pending: undefined;
+  SchoolEmail: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CreatePost: undefined;
+  Post: { id: string };
+  FindStudents: undefined;
+  Profile: { id: string };
+  EditProfile: undefined;
+  Connections: { tab?: ConnectionsTab } | undefined;
+  NewChat: undefined;
+  Conversation: { id: string };
+  Settings: undefined;
+  ChangePassword: undefined;
+  SignInEmail: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useNavigator = () => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -1,0 +1,42 @@
+import { space } from '@coursemate/design';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Search } from '../stores/app';
+import type { EmptyStateProps } from '../ui/empty-state';
+import { SearchField } from '../ui/search-field';
+import { List } from './list';
+
+interface SearchListProps<Item extends { id: string }> {
+  search: Search<Item>;
+  label: string;
+  placeholder?: string;
+  renderItem: (item: Item) => ReactElement;
+  empty: EmptyStateProps;
+  header?: ReactElement;
+}
+
+/** A search box over the results that the server finds for it. */
+export const SearchList = observer(function SearchList<Item extends { id: string }>(
+  props: SearchListProps<Item>,
+) {
+  const { search, label, placeholder, ...list } = props;
+  return (
+    <>
+      <View style={styles.box}>
+        <SearchField
+          label={label}
+          placeholder={placeholder}
+          value={search.query}
+          busy={search.searching}
+          onChange={(text) => search.setQuery(text)}
+        />
+      </View>
+      <List source={search.results} items={search.results.items} {...list} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

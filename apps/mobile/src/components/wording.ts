@@ -1,0 +1,22 @@
+import type { Audience, Level, Person } from '@coursemate/contract';
+import { Globe, UsersRound, type Glyph } from '../ui/glyphs';
+
+export const AUDIENCES: Record<Audience, { label: string; who: string; glyph: Glyph }> = {
+  network: { label: 'Network', who: 'Only your connections can see it.', glyph: UsersRound },
+  public: { label: 'Public', who: 'Every verified student can see it.', glyph: Globe },
+};
+
+/** "200 level", "HND1", "Final year" */
+export function levelName(level: Level): string {
+  if (level === 'Final') return 'Final year';
+  return /^\d/.test(level) ? `${level} level` : level;
+}
+
+/** The course comes last, being the longest and so the one to be cut short. */
+export function studyLine({ school, level, courseName }: Person): string {
+  return `${school} · ${levelName(level)} · ${courseName}`;
+}
+
+export function counted(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,95 @@
+import { SignInInput } from '@coursemate/contract';
+import { size, space } from '@coursemate/design';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApp } from '../../components/app-context';
+import { FormEmail, FormPassword } from '../../components/form/fields';
+import { SubmitButton } from '../../components/form/submit-button';
+import { useCommandForm } from '../../components/form/use-command-form';
+import { useNavigator } from '../../components/routes';
+import { Button } from '../../ui/button';
+import { AboveKeyboard } from '../../ui/keyboard';
+import { Notice } from '../../ui/notice';
+import { Stack } from '../../ui/stack';
+import { themed, useIsWide } from '../../ui/theme';
+import { ToastSlot } from '../../ui/toast';
+import { Cover } from './cover';
+
+export function WelcomeScreen() {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <AboveKeyboard>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView
+        role="main"
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.book, isWide && styles.open]}
+      >
+        <View style={isWide ? styles.half : styles.book}>
+          <Cover />
+        </View>
+        <View style={[styles.page, isWide && styles.half, { marginBottom: bottom }]}>
+          <SignInForm />
+        </View>
+      </ScrollView>
+      {isFocused && <ToastSlot />}
+    </AboveKeyboard>
+  );
+}
+
+const SignInForm = observer(function SignInForm() {
+  const styles = useStyles();
+  const { session } = useApp();
+  const navigation = useNavigator();
+  const { form, control, ...submission } = useCommandForm({
+    schema: SignInInput,
+    defaultValues: { email: '', password: '' },
+    command: (values) => session.signIn(values),
+  });
+
+  return (
+    <Stack gap="md" style={styles.form}>
+      {session.wasForcedOut && <Notice>You were signed out. Please sign in again.</Notice>}
+      <FormEmail
+        control={control}
+        name="email"
+        label="Email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormPassword
+        control={control}
+        name="password"
+        label="Password"
+        enterKeyHint="go"
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label="Sign in" submission={submission} />
+      <Button
+        kind="plain"
+        compact
+        label="Forgot your password?"
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
+      <View style={styles.rule} />
+      <Button kind="soft" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+    </Stack>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  book: { flexGrow: 1 },
+  open: { flexDirection: 'row' },
+  half: { flex: 1 },
+  page: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  form: { width: '100%', maxWidth: size.form },
+  rule: { height: size.stroke.rule, marginBottom: space.sm, backgroundColor: colors.line },
+}));

@@ -1,0 +1,39 @@
+import { observer } from 'mobx-react-lite';
+import { useAccount } from '../../components/app-context';
+import type { ScreenProps } from '../../components/routes';
+import { Screen } from '../../components/screen';
+import { useSignOut } from '../../components/use-sign-out';
+import { ScrollBody } from '../../ui/frame';
+import { AtSign, KeyRound, LogOut, ScrollText } from '../../ui/glyphs';
+import { MenuRow } from '../../ui/menu-row';
+
+export const SettingsScreen = observer(function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>) {
+  const { email, emailConfirmed } = useAccount().me;
+  const signOut = useSignOut();
+  return (
+    <Screen title="Settings">
+      <ScrollBody flush>
+        <MenuRow
+          glyph={AtSign}
+          label="Sign-in address"
+          detail={emailConfirmed ? email : `${email} (not confirmed)`}
+          onPress={() => navigation.navigate('SignInEmail')}
+        />
+        <MenuRow
+          glyph={KeyRound}
+          label="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <MenuRow
+          glyph={ScrollText}
+          label="Terms and rules"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <MenuRow danger glyph={LogOut} label="Sign out" trailing={null} onPress={signOut.ask} />
+      </ScrollBody>
+      {signOut.sheet}
+    </Screen>
+  );
+});

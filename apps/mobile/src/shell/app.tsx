@@ -1,0 +1,49 @@
+import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
+import { Suspense } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountContext, AppContext, useApp } from '../components/app-context';
+import type { AppStore } from '../stores/app';
+import { KeyboardProvider } from '../ui/keyboard';
+import { ToastProvider } from '../ui/toast';
+import { CrashBoundary } from './crash-boundary';
+import { resetTokenIn } from './links';
+import { SignedIn } from './load-signed-in';
+import { ResetPassword, SignedOut } from './signed-out';
+import { useIncomingLink } from './use-incoming-link';
+
+/** The whole app. The caller starts the store; the splash stays until it has. */
+export function App({ store }: { store: AppStore }) {
+  return (
+    <AppContext value={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <CrashBoundary>
+            <ToastProvider>
+              <Suspense>
+                <Stages />
+              </Suspense>
+            </ToastProvider>
+          </CrashBoundary>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </AppContext>
+  );
+}
+
+/** Each stage has its own navigator, so no screen outlives the stage or account that it is for. */
+const Stages = observer(function Stages() {
+  const { stage, account } = useApp().session;
+  const link = useIncomingLink();
+  if (stage === 'starting' || link.path === undefined) return null;
+
+  const token = resetTokenIn(link.path);
+  if (token !== undefined) return <ResetPassword key={token} token={token} onDone={link.abandon} />;
+  if (!account) return <SignedOut />;
+  return (
+    <AccountContext key={account.me.id} value={account}>
+      <SignedIn key={stage} stage={stage} link={link} />
+    </AccountContext>
+  );
+});

@@ -1,0 +1,151 @@
+import { opacity, radius, size, space } from '@coursemate/design';
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAccount } from '../components/app-context';
+import { useNavigator, type TabRoutes } from '../components/routes';
+import { CountBadge } from '../ui/badge';
+import { House, MessageCircle, SquarePlus, UserRound, type Glyph } from '../ui/glyphs';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { themed } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+
+interface DestinationsProps {
+  current: string | undefined;
+  onSelect: (tab: keyof TabRoutes) => void;
+  /** Down the side, instead of along the bottom. */
+  rail?: boolean;
+}
+
+export const Destinations = observer(function Destinations({
+  current,
+  onSelect,
+  rail,
+}: DestinationsProps) {
+  const styles = useStyles();
+  const { chat, people } = useAccount();
+  const navigation = useNavigator();
+  const tab = (name: keyof TabRoutes) => ({
+    rail,
+    isCurrent: name === current,
+    onPress: () => onSelect(name),
+  });
+
+  return (
+    <SafeAreaView
+      role="navigation"
+      edges={rail ? ['top', 'left'] : ['bottom', 'left', 'right']}
+      style={rail ? styles.rail : styles.bar}
+    >
+      <Destination label="Feed" glyph={House} {...tab('Feed')} />
+      <Destination
+        label="Create"
+        glyph={SquarePlus}
+        rail={rail}
+        onPress={() => navigation.navigate('CreatePost')}
+      />
+      <Destination
+        label="Chats"
+        glyph={MessageCircle}
+        count={chat.unreadTotal}
+        counting="unread"
+        {...tab('Chats')}
+      />
+      <Destination
+        label="Profile"
+        glyph={UserRound}
+        count={people.requestCount}
+        counting="waiting"
+        {...tab('Me')}
+      />
+    </SafeAreaView>
+  );
+});
+
+interface DestinationProps {
+  label: string;
+  glyph: Glyph;
+  onPress: () => void;
+  rail: boolean | undefined;
+  isCurrent?: boolean;
+  count?: number;
+  counting?: string;
+}
+
+function Destination({
+  label,
+  glyph,
+  onPress,
+  rail,
+  isCurrent,
+  count = 0,
+  counting,
+}: DestinationProps) {
+  const styles = useStyles();
+  const color = isCurrent ? 'action' : 'textMuted';
+  // The first is what a browser announces, and the second what a phone does.
+  const currency = {
+    'aria-current': isCurrent && 'page',
+    accessibilityState: { selected: isCurrent },
+  };
+
+  return (
+    <Touchable
+      aria-label={count > 0 ? `${label}, ${count} ${counting}` : label}
+      {...currency}
+      onPress={onPress}
+      style={rail ? [styles.railItem, isCurrent && styles.current] : styles.barItem}
+      pressedStyle={rail ? undefined : styles.pressed}
+    >
+      <View style={!rail && [styles.pill, isCurrent && styles.current]}>
+        <Icon glyph={glyph} size="lg" color={color} />
+        {!rail && (
+          <View style={styles.corner}>
+            <CountBadge count={count} />
+          </View>
+        )}
+      </View>
+      <Text
+        variant={rail ? 'label' : 'caption'}
+        color={color}
+        maxFontSizeMultiplier={1.4}
+        style={rail && styles.railLabel}
+      >
+        {label}
+      </Text>
+      {rail && <CountBadge count={count} />}
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: size.stroke.rule,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+  },
+  barItem: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xxs,
+    minHeight: size.bar,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xxs, borderRadius: radius.md },
+  corner: { position: 'absolute', top: -space.xs, left: '100%', marginLeft: -space.xl },
+  rail: { width: size.rail, gap: space.xs, padding: space.md },
+  railItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.control,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  railLabel: { flex: 1 },
+  current: { backgroundColor: colors.actionSoft },
+  pressed: { opacity: opacity.pressed },
+}));

@@ -1,0 +1,58 @@
+import { APP_PATH } from '@coursemate/contract';
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '../components/routes';
+
+export type Paths = NonNullable<LinkingOptions<Routes>['config']>;
+
+export const SIGNED_OUT_PATHS: Paths = {
+  path: APP_PATH,
+  initialRouteName: 'Welcome',
+  screens: { Welcome: '', SignUp: 'sign-up', Terms: 'terms', ForgotPassword: 'forgot-password' },
+};
+
+export const ONBOARDING_PATHS: Paths = {
+  path: APP_PATH,
+  screens: { Onboarding: { path: 'start/:step?', parse: { step: Number } } },
+};
+
+export const PENDING_PATHS: Paths = {
+  path: APP_PATH,
+  initialRouteName: 'Pending',
+  screens: { Pending: 'verify', SchoolEmail: 'verify/address', EditProfile: 'verify/profile' },
+};
+
+export const VERIFIED_PATHS: Paths = {
+  path: APP_PATH,
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Feed: '', Chats: 'chats', Me: 'me' } },
+    CreatePost: 'posts/new',
+    Post: 'posts/:id',
+    FindStudents: 'students',
+    Profile: 'students/:id',
+    EditProfile: 'me/edit',
+    Connections: 'connections/:tab?',
+    NewChat: 'chats/new',
+    Conversation: 'chats/:id',
+    Settings: 'settings',
+    ChangePassword: 'settings/password',
+    SignInEmail: 'settings/address',
+    Terms: 'settings/terms',
+  },
+};
+
+/** What comes before the path in a link from the web, from Expo Go, and with the app's scheme. */
+const ORIGIN = /^(?:https?:\/\/[^/]*|exps?:\/\/[^/]*(?:\/--)?|[\w+.-]+:\/*)/;
+
+/** Any link into the app, as its path on the web: "/app/posts/1". */
+export function pathOf(url: string): string {
+  const path = url.replace(ORIGIN, '').replace(/^\/*/, '/');
+  return `${path}/`.startsWith(`${APP_PATH}/`) ? path : APP_PATH + path;
+}
+
+/** Undefined for any other link, and empty for a reset link that lost its token. */
+export function resetTokenIn(path: string): string | undefined {
+  const [place = '', fragment] = path.split('#');
+  if (!place.startsWith(`${APP_PATH}/reset-password`)) return undefined;
+  return new URLSearchParams(fragment).get('token') ?? '';
+}

@@ -1,0 +1,69 @@
+import { PRODUCT_NAME } from '@coursemate/contract';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useMemo, useState, type ReactNode } from 'react';
+import type { Routes } from '../components/routes';
+import { useColors, useScheme } from '../ui/theme';
+import { watchLinks } from './address-bar';
+import { pathOf, type Paths } from './links';
+
+export const Stack = createNativeStackNavigator<Routes>();
+
+/** Screens draw their own headers. */
+export const BARE = { headerShown: false };
+
+const TITLE = {
+  formatter: (options?: { title?: string }) =>
+    options?.title ? `${options.title} · ${PRODUCT_NAME}` : PRODUCT_NAME,
+};
+
+function linkingTo(config: Paths): LinkingOptions<Routes> {
+  return {
+    config,
+    prefixes: [''],
+    // The link that opened the app arrives as `firstPath`, once and in the right stage.
+    getInitialURL: () => null,
+    subscribe: (open) => watchLinks((url) => open(pathOf(url))),
+  };
+}
+
+interface NavigationProps {
+  paths?: Paths;
+  firstPath?: string;
+  children: ReactNode;
+}
+
+export function Navigation({ paths, firstPath, children }: NavigationProps) {
+  const colors = useColors();
+  const isDark = useScheme() === 'dark';
+  const [linking] = useState(() => paths && linkingTo(paths));
+  const [initialState] = useState(() =>
+    firstPath ? getStateFromPath(firstPath, paths) : undefined,
+  );
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={TITLE}
+      onReady={hideSplash}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect } from 'react';
+import { TermsScreen } from '../features/auth/terms-screen';
+import { ConversationScreen } from '../features/chat/conversation-screen';
+import { NewChatScreen } from '../features/chat/new-chat-screen';
+import { CreatePostScreen } from '../features/feed/create-post-screen';
+import { PostScreen } from '../features/feed/post-screen';
+import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
+import { PendingScreen } from '../features/onboarding/pending-screen';
+import { SchoolEmailScreen } from '../features/onboarding/school-email-screen';
+import { ConnectionsScreen } from '../features/people/connections-screen';
+import { FindStudentsScreen } from '../features/people/find-students-screen';
+import { EditProfileScreen } from '../features/profile/edit-profile-screen';
+import { ProfileScreen } from '../features/profile/profile-screen';
+import { ChangePasswordScreen } from '../features/settings/change-password-screen';
+import { SettingsScreen } from '../features/settings/settings-screen';
+import { SignInEmailScreen } from '../features/settings/sign-in-email-screen';
+import type { Stage } from '../stores/app';
+import { ONBOARDING_PATHS, PENDING_PATHS, VERIFIED_PATHS } from './links';
+import { BARE, Navigation, Stack } from './navigation';
+import { BesideRail, Tabs } from './tabs';
+import type { IncomingLink } from './use-incoming-link';
+
+export function SignedIn({ stage, link }: { stage: Stage; link: IncomingLink }) {
+  if (stage === 'verified') return <Verified link={link} />;
+  return stage === 'pending' ? <Pending /> : <Onboarding />;
+}
+
+function Onboarding() {
+  return (
+    <Navigation paths={ONBOARDING_PATHS}>
+      <Stack.Navigator screenOptions={BARE}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      </Stack.Navigator>
+    </Navigation>
+  );
+}
+
+function Pending() {
+  return (
+    <Navigation paths={PENDING_PATHS}>
+      <Stack.Navigator screenOptions={BARE}>
+        <Stack.Screen name="Pending" component={PendingScreen} />
+        <Stack.Screen name="SchoolEmail" component={SchoolEmailScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      </Stack.Navigator>
+    </Navigation>
+  );
+}
+
+function Verified({ link }: { link: IncomingLink }) {
+  useEffect(() => link.markOpened(), [link]);
+  return (
+    <Navigation paths={VERIFIED_PATHS} firstPath={link.path}>
+      <Stack.Navigator
+        screenOptions={BARE}
+        layout={({ state, children }) => <BesideRail state={state}>{children}</BesideRail>}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="CreatePost"
+          component={CreatePostScreen}
+          options={{ presentation: 'fullScreenModal' }}
+        />
+        <Stack.Screen name="Post" component={PostScreen} />
+        <Stack.Screen name="FindStudents" component={FindStudentsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Connections" component={ConnectionsScreen} />
+        <Stack.Screen name="NewChat" component={NewChatScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+      </Stack.Navigator>
+    </Navigation>
+  );
+}
