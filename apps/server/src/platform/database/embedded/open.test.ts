@@ -74,7 +74,7 @@ it('opens after a first start was killed while it wrote the files', async () => 
   rmSync(join(dataDir, 'postgres'), { recursive: true, force: true });
   const first = openElsewhere('');
   const begun = () =>
-    ['postgres', 'postgres.new'].some((name) => existsSync(join(dataDir, name, 'PG_VERSION')));
+    ['postgres', 'postgres.new'].some((name) => existsSync(join(dataDir, name, 'base/1')));
   await eventually(() => expect(begun()).toBe(true));
   await first.kill();
 

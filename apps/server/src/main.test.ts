@@ -1,0 +1,98 @@
+import { readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { createEmbeddedTestDatabase } from './testing/database.ts';
+import { createTestDatabase, enrolment, Mailbox, runServerProcess } from './testing/index.ts';
+
+async function installation(create = createTestDatabase) {
+  const database = await create();
+  const processes = [];
+  onTestFinished(async () => {
+    await Promise.all(processes.map((running) => running.stop('SIGKILL')));
+    await database.remove();
+  });
+  const run = (settings = {}) => {
+    processes.push(
+      runServerProcess({ DATA_DIR: database.dataDir, DATABASE_URL: database.url, ...settings }),
+    );
+    return processes.at(-1);
+  };
+  const serve = async (settings) => {
+    const running = run(settings);
+    const url = await running.url();
+    return {
+      ...running,
+      port: new URL(url).port,
+      ...enrolment(url, new Mailbox(database.dataDir)),
+    };
+  };
+  return { dataDir: database.dataDir, run, serve };
+}
+
+function printedSignIn({ output }) {
+  const [, email, password] = /sign in as (\S+) with the password (\S+)/.exec(output.stdout) ?? [];
+  return { email, password };
+}
+
+async function expectOneLine(running, words) {
+  expect(await running.exited).toBe(1);
+  expect(running.output.stderr.trimEnd().split('\n')).toEqual([expect.stringMatching(words)]);
+}
+
+test('a first start prints a way into a living sample campus, which a second start leaves alone', async () => {
+  const { serve } = await installation();
+  const first = await serve();
+  const ada = await first.signIn(printedSignIn(first));
+  const feed = await ada.api.getNetworkFeed();
+  expect(feed.items.length).toBeGreaterThan(5);
+  expect(feed.items.every(({ author }) => author.isSample)).toBe(true);
+  expect((await ada.api.listConversations()).items[0].unreadCount).toBe(2);
+  expect([await first.stop(), first.output.stderr]).toEqual([0, '']);
+
+  const second = await serve({ PORT: first.port });
+  expect(printedSignIn(second)).toEqual(printedSignIn(first));
+  expect(await ada.api.getNetworkFeed()).toEqual(feed);
+});
+
+test('a kill loses no sign-in, post or acknowledged message, and leaves no lock', async () => {
+  const { serve } = await installation();
+  const first = await serve({ SAMPLE_DATA: 'off' });
+  const [ada, emeka] = [await first.student(), await first.student()];
+  expect(first.output.stdout).toContain(`Mail to ${ada.email}`);
+  await first.connect(ada, emeka);
+  const post = await ada.api.createPost({
+    body: { type: 'text', text: 'Still here', audience: 'network' },
+  });
+  const params = { id: (await ada.api.openConversation({ body: { userId: emeka.id } })).id };
+  const message = await ada.api.sendMessage({
+    params,
+    body: { clientId: crypto.randomUUID(), text: 'Me too' },
+  });
+  await first.stop('SIGKILL');
+
+  const second = await serve({ PORT: first.port });
+  expect((await emeka.api.getNetworkFeed()).items).toEqual([post]);
+  expect((await ada.api.listMessages({ params })).items).toEqual([message]);
+  expect(printedSignIn(second).email).toBeUndefined();
+});
+
+test('each installation generates its own secret, which only its owner can read', async () => {
+  const secrets = await Promise.all(
+    [await installation(), await installation()].map(async ({ serve, dataDir }) => {
+      await serve({ SAMPLE_DATA: 'off' });
+      expect((await stat(join(dataDir, 'secret'))).mode & 0o077).toBe(0);
+      return readFile(join(dataDir, 'secret'), 'utf8');
+    }),
+  );
+  expect(secrets[0]).not.toBe(secrets[1]);
+});
+
+test('a bad setting, a taken port and a data folder in use each stop start-up with one line', async () => {
+  const one = await installation(createEmbeddedTestDatabase);
+  const running = await one.serve({ SAMPLE_DATA: 'off' });
+  await expectOneLine(one.run({ PORT: 'eighty' }), /^PORT .* Set it to/);
+  await expectOneLine(one.run({ DATA_DIR: join(one.dataDir, 'secret') }), /Set DATA_DIR/);
+  await expectOneLine(one.run(), /DATA_DIR/);
+  await expectOneLine((await installation()).run({ PORT: running.port }), /is taken.*PORT/);
+  expect(await running.api.health()).toEqual({ status: 'ok' });
+});

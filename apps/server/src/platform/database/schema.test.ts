@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../../testing/index.ts';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+/** What becomes of each reference to a student when that student's row is erased. */
+const FATES = {
+  'blocks.blocked_id': 'erased',
+  'blocks.blocker_id': 'erased',
+  'code_attempts.user_id': 'erased',
+  'connections.high_id': 'erased',
+  'connections.low_id': 'erased',
+  'conversations.high_id': 'kept nameless',
+  'conversations.low_id': 'kept nameless',
+  'credentials.user_id': 'erased',
+  'email_codes.user_id': 'erased',
+  'messages.sender_id': 'kept nameless',
+  'password_resets.user_id': 'erased',
+  'posts.author_id': 'erased',
+  'read_markers.user_id': 'erased',
+  'request_keys.user_id': 'erased',
+  'sign_ins.user_id': 'erased',
+};
+
+test('every reference to a student has a declared fate at erasure', async () => {
+  const { rows } = await sql`
+    select conrelid::regclass || '.' || attname as reference,
+      case confdeltype when 'c' then 'erased' when 'n' then 'kept nameless' else 'undeclared' end as fate
+    from pg_constraint join pg_attribute on attrelid = conrelid and attnum = any (conkey)
+    where confrelid = 'users'::regclass
+  `.execute(server.db);
+  expect(Object.fromEntries(rows.map(({ reference, fate }) => [reference, fate]))).toEqual(FATES);
+});
+
+test('no column holds an id without a foreign key to say what it refers to', async () => {
+  const { rows } = await sql`
+    select table_name || '.' || column_name as reference from information_schema.columns
+    where table_schema = 'public' and data_type = 'uuid' and column_name <> 'id' and not exists (
+      select from pg_constraint
+      where contype = 'f' and conrelid::regclass::text = table_name and ordinal_position = any (conkey)
+    ) order by 1
+  `.execute(server.db);
+  // A check makes the requester one of the pair, and a client's id refers to nothing of ours.
+  expect(rows.map(({ reference }) => reference)).toEqual([
+    'connections.requester_id',
+    'messages.client_id',
+  ]);
+});
