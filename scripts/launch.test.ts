@@ -131,7 +131,7 @@ it("gives Metro the API's address, and stops the API when Metro stops", async ()
   const env = { LAN_ADDRESS: '127.0.0.1', PORT: '4567' };
   const { exitCode, output } = await freshClone().launch(['phone'], env);
   expect(output).toContain('metro http://127.0.0.1:4567');
-  expect(output).toContain('server start --lan');
+  expect(output).toContain('server start --lan 127.0.0.1');
   expect(output).toContain('server stopped');
   expect(exitCode).toBe(3);
 });
