@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { maxHeaderSize } from 'node:http';
 import { constants } from 'node:zlib';
 import { APP_PATH, MAX_BODY_BYTES } from '@coursemate/contract';
 import compress from '@fastify/compress';
@@ -50,6 +51,8 @@ export async function createHttpServer(context: Context, handlers: Handlers) {
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
+    // The contract judges ids, so that an overlong one is missing like any other.
+    routerOptions: { maxParamLength: maxHeaderSize },
     requestTimeout: 120_000,
     frameworkErrors: replyWithError,
   });
