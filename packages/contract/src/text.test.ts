@@ -21,9 +21,9 @@ const pieces = [
 ];
 const studentText = fc.string({ unit: fc.constantFrom(...pieces), maxLength: 30, size: 'max' });
 
-test('graphemes are counted as the platform would count them, were it able to', () => {
+test('graphemes are counted as the platform would count them, were it able to', async () => {
   const segmenter = new Intl.Segmenter();
-  fc.assert(
+  await fc.assert(
     fc.property(studentText, (text) => {
       expect(countGraphemes(text)).toBe([...segmenter.segment(text)].length);
     }),
@@ -33,9 +33,9 @@ test('graphemes are counted as the platform would count them, were it able to', 
 
 test.each([paragraphs, line])(
   'what %o accepts is composed, within its limit, and accepted again unchanged',
-  (kind) => {
+  async (kind) => {
     const schema = kind('Text', { min: 1, max: 12 });
-    fc.assert(
+    await fc.assert(
       fc.property(studentText, (text) => {
         const { data, success } = schema.safeParse(text);
         fc.pre(success);

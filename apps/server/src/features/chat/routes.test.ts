@@ -60,7 +60,7 @@ describe('a conversation', () => {
     expect((await emeka.api.listConversations()).items).toEqual([]);
     await post(ada, 'Hello');
     const opened = await times(3, () => emeka.api.openConversation({ body: { userId: ada.id } }));
-    expect(opened).toMatchObject(Array(3).fill({ id: params.id, unreadCount: 1 }));
+    expect(opened).toMatchObject(upTo(3).map(() => ({ id: params.id, unreadCount: 1 })));
   });
 
   test('is for connections, and closed to everyone else', async () => {

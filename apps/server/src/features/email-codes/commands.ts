@@ -40,7 +40,7 @@ export async function cancelCodes({ db }: Context, owner: CodeOwner): Promise<vo
   await db
     .updateTable('email_codes')
     .set({ spent: true })
-    .where(({ and }) => and(owner))
+    .where((where) => where.and(owner))
     .execute();
 }
 
@@ -98,7 +98,7 @@ export async function redeemCode(
     await cancelCodes(tx, owner);
     await tx.db
       .deleteFrom('code_attempts')
-      .where(({ and }) => and(owner))
+      .where((where) => where.and(owner))
       .execute();
     return undefined;
   });

@@ -12,7 +12,7 @@ export function selectCodes({ db }: Context, owner: CodeOwner) {
   return db
     .selectFrom('email_codes')
     .selectAll()
-    .where(({ and }) => and(owner))
+    .where((where) => where.and(owner))
     .orderBy('id', 'desc');
 }
 
@@ -21,7 +21,7 @@ export async function loadAttempts({ db, clock }: Context, owner: CodeOwner) {
   const row = await db
     .selectFrom('code_attempts')
     .select(['misses', 'locked_until'])
-    .where(({ and }) => and(owner))
+    .where((where) => where.and(owner))
     .executeTakeFirst();
   const hasRunOut = row?.locked_until && row.locked_until <= clock.now();
   return !row || hasRunOut ? { misses: 0, locked_until: null } : row;

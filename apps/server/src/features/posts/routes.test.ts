@@ -6,7 +6,7 @@ afterAll(() => server.stop());
 const [author, friend, stranger] = await times(3, () => server.student());
 await server.connect(author, friend);
 
-const post = (text, { audience = 'network', requestKey = undefined, as = author } = {}) =>
+const post = (text, { audience = 'network', requestKey, as = author } = {}) =>
   as.api.createPost({ body: { type: 'text', text, audience }, requestKey });
 const postsOf = async ({ id }, viewer) =>
   (await viewer.api.listUserPosts({ params: { id } })).items;

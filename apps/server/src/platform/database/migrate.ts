@@ -4,7 +4,9 @@ import initial from './migrations/0001-initial.ts';
 import type { Tables } from './tables.ts';
 
 const script = (statements: string): Migration => ({
-  up: async (db) => void (await sql.raw(statements).execute(db)),
+  async up(db) {
+    await sql.raw(statements).execute(db);
+  },
 });
 
 const migrations = { '0001-initial': script(initial) };
@@ -13,5 +15,5 @@ const migrations = { '0001-initial': script(initial) };
 export async function migrate(db: Kysely<Tables>): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
+  if (error) throw new Error('The database could not be migrated.', { cause: error });
 }
