@@ -19,6 +19,8 @@ export class PersonModel {
   busy = false;
   private summaryAsOf: Moment = -1;
   private relationAsOf: Moment = -1;
+  /** Made on first use: most students in a list are never opened. */
+  private readonly lazy: { profile?: Resource<Profile> } = {};
   private readonly scope: Scope;
   private readonly onRelation: (person: PersonModel) => void;
 
@@ -31,15 +33,13 @@ export class PersonModel {
 
   /** The rest of the profile. Read the name and the relation from this object instead. */
   get profile(): Resource<Profile> {
-    return (this.#profile ??= new Resource(this.scope, {
+    return (this.lazy.profile ??= new Resource(this.scope, {
       cacheKey: `profile/${this.id}`,
       fetch: () => this.scope.api.getProfile({ params: { id: this.id } }),
       onValue: (profile, asOf) => this.update(profile, asOf),
       onGone: () => this.markGone(),
     }));
   }
-  // Made on first use: most students in a list are never opened.
-  #profile: Resource<Profile> | undefined;
 
   request(): Promise<void> {
     return this.change(this.scope.api.requestConnection({ body: { userId: this.id } }));
