@@ -18,7 +18,7 @@ export function App({ store }: { store: AppStore }) {
     <AppContext value={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <StatusBar style="auto" />
+          <StatusBar />
           <CrashBoundary>
             <ToastProvider>
               <Suspense>

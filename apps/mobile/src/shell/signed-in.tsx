@@ -16,8 +16,9 @@ import { SettingsScreen } from '../features/settings/settings-screen';
 import { SignInEmailScreen } from '../features/settings/sign-in-email-screen';
 import type { Stage } from '../stores/app';
 import { ONBOARDING_PATHS, PENDING_PATHS, VERIFIED_PATHS } from './links';
-import { BARE, Navigation, Stack } from './navigation';
-import { BesideRail, Tabs } from './tabs';
+import { BARE, Navigation } from './navigation';
+import { Stack } from './stack';
+import { besideRail, Tabs } from './tabs';
 import type { IncomingLink } from './use-incoming-link';
 
 export function SignedIn({ stage, link }: { stage: Stage; link: IncomingLink }) {
@@ -51,10 +52,7 @@ function Verified({ link }: { link: IncomingLink }) {
   useEffect(() => link.markOpened(), [link]);
   return (
     <Navigation paths={VERIFIED_PATHS} firstPath={link.path}>
-      <Stack.Navigator
-        screenOptions={BARE}
-        layout={({ state, children }) => <BesideRail state={state}>{children}</BesideRail>}
-      >
+      <Stack.Navigator screenOptions={BARE} layout={besideRail}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen
           name="CreatePost"

@@ -13,10 +13,11 @@ import { BARE } from './navigation';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const bottomBar = (props: BottomTabBarProps) => <BottomBar {...props} />;
+
 export function Tabs() {
-  const isWide = useIsWide();
   return (
-    <Tab.Navigator screenOptions={BARE} tabBar={(props) => !isWide && <BottomBar {...props} />}>
+    <Tab.Navigator screenOptions={BARE} tabBar={bottomBar}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Chats" component={ChatsScreen} />
       <Tab.Screen name="Me" component={MyProfileScreen} />
@@ -25,6 +26,8 @@ export function Tabs() {
 }
 
 function BottomBar({ state, navigation }: BottomTabBarProps) {
+  if (useIsWide()) return null;
+
   function select(name: keyof TabRoutes) {
     // A list listens for this, to scroll to its top on a second press.
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -35,7 +38,14 @@ function BottomBar({ state, navigation }: BottomTabBarProps) {
 }
 
 /** On a wide screen the tabs stand beside the whole stack, so they stay in reach on every screen. */
-export function BesideRail({ state, children }: { state: NavigationState; children: ReactNode }) {
+export const besideRail = (props: RailProps) => <BesideRail {...props} />;
+
+interface RailProps {
+  state: NavigationState;
+  children: ReactNode;
+}
+
+function BesideRail({ state, children }: RailProps) {
   const styles = useStyles();
   const isWide = useIsWide();
   const navigation = useNavigator();

@@ -1,9 +1,8 @@
 import { SignInInput } from '@coursemate/contract';
 import { size, space } from '@coursemate/design';
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
-import { ScrollView, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../../components/app-context';
 import { FormEmail, FormPassword } from '../../components/form/fields';
@@ -11,23 +10,23 @@ import { SubmitButton } from '../../components/form/submit-button';
 import { useCommandForm } from '../../components/form/use-command-form';
 import { useNavigator } from '../../components/routes';
 import { Button } from '../../ui/button';
-import { AboveKeyboard } from '../../ui/keyboard';
+import { Intro } from '../../ui/intro';
+import { KeyboardScrollView } from '../../ui/keyboard';
 import { Notice } from '../../ui/notice';
 import { Stack } from '../../ui/stack';
-import { themed, useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/theme';
 import { ToastSlot } from '../../ui/toast';
 import { Cover } from './cover';
 
 export function WelcomeScreen() {
-  const styles = useStyles();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <AboveKeyboard>
-      {isFocused && <StatusBar style="light" />}
-      <ScrollView
+    <>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <KeyboardScrollView
         role="main"
         bounces={false}
         keyboardShouldPersistTaps="handled"
@@ -39,14 +38,14 @@ export function WelcomeScreen() {
         <View style={[styles.page, isWide && styles.half, { marginBottom: bottom }]}>
           <SignInForm />
         </View>
-      </ScrollView>
+      </KeyboardScrollView>
       {isFocused && <ToastSlot />}
-    </AboveKeyboard>
+    </>
   );
 }
 
 const SignInForm = observer(function SignInForm() {
-  const styles = useStyles();
+  const isWide = useIsWide();
   const { session } = useApp();
   const navigation = useNavigator();
   const { form, control, ...submission } = useCommandForm({
@@ -57,6 +56,7 @@ const SignInForm = observer(function SignInForm() {
 
   return (
     <Stack gap="md" style={styles.form}>
+      {isWide && <Intro title="Welcome">Sign in to catch up with your coursemates.</Intro>}
       {session.wasForcedOut && <Notice>You were signed out. Please sign in again.</Notice>}
       <FormEmail
         control={control}
@@ -79,17 +79,16 @@ const SignInForm = observer(function SignInForm() {
         label="Forgot your password?"
         onPress={() => navigation.navigate('ForgotPassword')}
       />
-      <View style={styles.rule} />
+
       <Button kind="soft" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
     </Stack>
   );
 });
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   book: { flexGrow: 1 },
   open: { flexDirection: 'row' },
   half: { flex: 1 },
   page: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
   form: { width: '100%', maxWidth: size.form },
-  rule: { height: size.stroke.rule, marginBottom: space.sm, backgroundColor: colors.line },
-}));
+});

@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const PHONE = { width: 360, height: 740 };
+const PICTURES = [
+  ['light-360', 'light', PHONE],
+  ['dark-360', 'dark', PHONE],
+  ['light-320', 'light', { width: 320, height: 568 }],
+  ['light-1280', 'light', { width: 1280, height: 800 }],
+  ['dark-1280', 'dark', { width: 1280, height: 800 }],
+] as const;
+
+/** Resolves once a change has been drawn, and whatever it set moving has come to rest. */
+function drawn(page: Page) {
+  return page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    const ending = document
+      .getAnimations()
+      .filter(({ effect }) => effect?.getTiming().iterations === 1);
+    await Promise.allSettled(ending.map(({ finished }) => finished));
+  });
+}
+
+/** Runs axe on what is showing, in light and dark. With SCREENSHOTS set, saves pictures there. */
+export async function inspect(page: Page, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await drawn(page);
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+    expect.soft(serious, `${name}, ${colorScheme}`).toEqual([]);
+  }
+
+  const folder = process.env.SCREENSHOTS;
+  if (!folder) return;
+  for (const [variant, colorScheme, viewport] of PICTURES) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await drawn(page);
+    await page.screenshot({ path: join(folder, variant, `${name}.png`) });
+  }
+  await page.setViewportSize(PHONE);
+}
