@@ -22,11 +22,11 @@ async function onboarded() {
   schools.setQuery('unn');
   await Promise.all([catalogue.tags.load(), catalogue.programmes.load()]);
   await eventually(() => expect(schools.searching).toBe(false));
-  const programme = catalogue.programmes.value![0]!;
+  const programme = catalogue.programmes.value![0];
   drafts.onboarding.set({ step: 3, displayName: 'Ada Obi' });
   await phone.account.updateProfile({
     displayName: 'Ada Obi',
-    institutionId: schools.results.items[0]!.id,
+    institutionId: schools.results.items[0].id,
     faculty: programme.faculty,
     courseName: programme.courses[0],
     level: '200',

@@ -68,7 +68,6 @@ export class AppStore {
     ];
     const cachedFlags = platform.preferences.get('flags').catch(() => null);
     this.setFlags(fromJson(await cachedFlags));
-    await session.restore();
     this.disposers.push(
       reaction(
         () => network.online,
@@ -76,6 +75,7 @@ export class AppStore {
         { fireImmediately: true },
       ),
     );
+    await session.restore();
   }
 
   /** Ends all timers and sockets, as closing the app would. Nobody is signed out. */

@@ -76,7 +76,7 @@ test('a slow search replaces neither a later one nor a relation that changed mea
 
   search.setQuery('osun');
   await eventually(() => expect(search.searching).toBe(false));
-  await search.results.items[0]!.request();
+  await search.results.items[0].request();
   slow.release();
   await loading;
 

@@ -9,6 +9,8 @@ export class PostModel {
   readonly author: KnownPerson;
   /** Text, audience and time. Read the author from `author`, which stays up to date. */
   data: Omit<Post, 'author'>;
+  /** The server no longer shows it. */
+  gone = false;
   private asOf = FROM_CACHE;
 
   constructor(data: Post, author: KnownPerson) {
@@ -22,5 +24,12 @@ export class PostModel {
     if (asOf <= this.asOf) return;
     this.asOf = asOf;
     this.data = data;
+    this.gone = false;
+  }
+
+  markGone(asOf: Moment): void {
+    if (asOf <= this.asOf) return;
+    this.asOf = asOf;
+    this.gone = true;
   }
 }

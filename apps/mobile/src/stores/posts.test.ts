@@ -124,3 +124,17 @@ test('a changed name shows on posts that are already loaded', async () => {
   await phone.account.updateProfile({ displayName: 'Adaeze Obi' });
   expect(feed.items[0]?.author.summary.displayName).toBe('Adaeze Obi');
 });
+
+test('a cached post that the server no longer shows leaves the feed for good', async () => {
+  const { phone, feed } = await withPosts(2);
+  await feed.load();
+  const { id } = feed.items[0];
+  phone.wire.answer(`GET /posts/${id}`, 404, { code: 'not_found', message: 'Not here.' });
+  await phone.account.posts.lookUp(id).load();
+  expect(texts(feed)).toEqual(['Post 1']);
+
+  phone.goOffline();
+  await phone.launch();
+  await phone.account.posts.feed.load();
+  expect(texts(phone.account.posts.feed)).toEqual(['Post 1']);
+});

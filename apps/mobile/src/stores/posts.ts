@@ -2,6 +2,7 @@ import { PAGE_SIZE, type NewPost, type Page, type Post } from '@coursemate/contr
 import type { Drafts } from './drafts';
 import type { People } from './people';
 import { PostModel } from './post';
+import { isGone } from './shared/failures';
 import { Lookup } from './shared/lookup';
 import { now, type Moment } from './shared/moment';
 import { PagedList, type List } from './shared/paged-list';
@@ -43,7 +44,12 @@ export class Posts {
   lookUp(id: string): Lookup<PostModel> {
     return new Lookup(this.scope, this.byId.get(id), async () => {
       const asOf = now();
-      return this.adopt(await this.scope.api.getPost({ params: { id } }), asOf);
+      try {
+        return this.adopt(await this.scope.api.getPost({ params: { id } }), asOf);
+      } catch (error) {
+        if (isGone(error)) this.byId.get(id)?.markGone(asOf);
+        throw error;
+      }
     });
   }
 
@@ -84,7 +90,7 @@ export class Posts {
       fetch,
       freshForMs,
       adopt: (data, asOf) => this.adopt(data, asOf),
-      belongs: (post) => !post.author.gone,
+      belongs: (post) => !post.gone && !post.author.gone,
       cache: {
         key,
         size: PAGE_SIZE.posts,

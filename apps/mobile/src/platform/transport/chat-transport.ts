@@ -13,7 +13,7 @@ export interface TransportOwner {
 export interface ChatTransport {
   /** Promises nothing: only an `ack` shows that a frame arrived. */
   send(frame: SendFrame): void;
-  /** Tests a link that looks up, and stops waiting to remake one that is down. */
+  /** Tests a link that looks up, and dials again at once if it is not. */
   probe(): void;
   close(): void;
 }

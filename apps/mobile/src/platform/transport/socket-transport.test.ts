@@ -34,7 +34,7 @@ async function connect(timing: Partial<Timing> = {}) {
   });
   async function link(index: number) {
     await eventually(() => expect(links[index]?.frames[0]).toBeDefined());
-    return links[index]!;
+    return links[index];
   }
   return { transport, owner, link, links };
 }
@@ -86,6 +86,14 @@ test('a link that answers its pings is kept', async () => {
   socket.send(READY);
   await eventually(() => expect(frames.length).toBeGreaterThan(4));
   expect(owner.onDown).not.toHaveBeenCalled();
+});
+
+test('an attempt that hangs is replaced as soon as the network changes', async () => {
+  const { transport, link } = await connect({ request: 600_000 });
+  const { socket } = await link(0);
+  transport.probe();
+  const [, second] = await Promise.all([once(socket, 'close'), link(1)]);
+  expect(second.frames).toEqual([{ type: 'auth', token: 'first' }]);
 });
 
 test('a closed transport stays closed', async () => {

@@ -33,7 +33,8 @@ export class SocketTransport implements ChatTransport {
   }
 
   probe(): void {
-    if (this.state === 'waiting') this.connect();
+    // An attempt that began on a dead network would otherwise have to time out first.
+    if (this.state === 'waiting' || this.state === 'connecting') this.connect();
     if (this.state !== 'up') return;
     this.send({ type: 'ping' });
     this.enter('probing', this.timing.socketReply, () => this.reconnect());
@@ -52,6 +53,7 @@ export class SocketTransport implements ChatTransport {
   }
 
   private connect(): void {
+    this.hangUp();
     const socket = new WebSocket(this.url);
     const token = this.owner.credentials.accessToken;
     this.socket = socket;

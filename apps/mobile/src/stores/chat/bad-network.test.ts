@@ -11,7 +11,7 @@ const STEPS = 250;
 async function seededRandom(seed: number) {
   const values = await fc.sample(fc.noBias(fc.nat(999)), { seed, numRuns: 5000 });
   let next = 0;
-  return () => values[next++ % values.length]! / 1000;
+  return () => values[next++ % values.length] / 1000;
 }
 
 test.for([1, 2, 3])(

@@ -48,7 +48,7 @@ test('a gap is filled, and the frame that arrives late changes nothing', async (
   await bolaSays('Two');
   await eventually(() => expect(texts(chat())).toEqual(['One', 'Two']));
 
-  late[0]!();
+  late[0]();
   phone.relay?.publish({ type: 'from the future' } as unknown as ServerEvent);
   await bolaSays('Three');
   await eventually(() => expect(texts(chat())).toEqual(['One', 'Two', 'Three']));
@@ -62,7 +62,7 @@ test('catching up pages until done, and carries removals', async () => {
   phone.goOffline();
   await bolaSays('One', 'Two');
   const [removed, one] = await onServer();
-  const page = { messages: [one], removedIds: [removed!.id], rev: one!.rev, hasMore: true };
+  const page = { messages: [one], removedIds: [removed.id], rev: one.rev, hasMore: true };
   phone.wire.answer(changes, 200, page);
 
   phone.goOnline();

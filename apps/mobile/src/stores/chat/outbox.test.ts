@@ -14,9 +14,9 @@ function swallowSends(phone: Phone) {
 
 test('a message shows at once, is stored before it is sent, and keeps its row when sent', async () => {
   const { phone, chat } = await friends();
-  let shelvesAtSend: unknown[] = [];
+  let shelvesAtSend: unknown[] | undefined;
   phone.meddle = (frame, deliver) => {
-    if (frame.type === 'send') shelvesAtSend = phone.shelves();
+    if (frame.type === 'send') shelvesAtSend ??= phone.shelves();
     deliver();
   };
   chat().draft.set('Hello ');
@@ -25,6 +25,8 @@ test('a message shows at once, is stored before it is sent, and keeps its row wh
   expect(row).toMatchObject({ text: 'Hello', state: 'sending', mine: true });
   expect(chat().draft.value).toBeUndefined();
 
+  // A new connection sends whatever waits, which must not yet include this.
+  phone.relay?.publish({ type: 'ready' });
   await sending;
   await eventually(() => expect(chat().rows).toMatchObject([{ key: row?.key, state: 'sent' }]));
   expect(shelvesAtSend).toContain('outbox');
@@ -80,8 +82,8 @@ test('a refused message keeps its text through a restart, and can be retried or 
 
   const [, retried, discarded] = chat().rows;
   expect(retried).toMatchObject({ text: 'Retry me', failure: expect.any(String) });
-  chat().retry(retried!);
-  chat().discard(discarded!);
+  chat().retry(retried);
+  chat().discard(discarded);
   await eventually(() => expect(states(chat())).toEqual(['sent', 'sent']));
   expect((await onServer()).map(({ text }) => text)).toEqual(['Later', 'Retry me']);
 });
@@ -93,7 +95,7 @@ test('a refusal with a time to retry only postpones the queue', async () => {
   phone.meddle = deliverAll;
   phone.relay?.publish({
     type: 'refused',
-    clientId: sends[0]!.clientId,
+    clientId: sends[0].clientId,
     code: 'rate_limited',
     message: 'Slow down.',
     retryAt: new Date(Date.now() + 50).toISOString(),

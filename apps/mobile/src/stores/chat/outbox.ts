@@ -143,7 +143,7 @@ export class Outbox {
   private repeatAfter(entry: Outgoing, wait: number): void {
     clearTimeout(this.inFlight.get(entry.conversationId)?.timer);
     const timer = setTimeout(() => {
-      this.link.probe();
+      if (this.link.up) this.link.probe();
       this.moveOn(entry);
     }, wait);
     this.inFlight.set(entry.conversationId, { clientId: entry.clientId, timer });

@@ -52,6 +52,7 @@ export class SyncTask {
     this.cancelRetry?.();
     if (this.scope.signal.aborted) return;
     this.running = true;
+    const wasOnline = this.scope.network.online;
     const work = this.work();
     inBackground(work);
     const failure = await work.then(
@@ -62,18 +63,19 @@ export class SyncTask {
       this.running = false;
       this.failure = failure;
       if (!failure) this.failures = 0;
-      else if (isPassing(failure.cause)) this.retryLater(failure.cause);
+      else if (isPassing(failure.cause)) this.retryLater(failure.cause, wasOnline);
     });
   }
 
-  private retryLater(cause: unknown): void {
+  private retryLater(cause: unknown, wasOnline: boolean): void {
+    if (!isUnreachable(cause) && this.failures >= MOST_RETRIES) return;
     const { network, platform, signal } = this.scope;
     const retry = () => void this.run();
-    if (isUnreachable(cause)) {
+    // Failing while offline says nothing about the server, so it earns no pause.
+    const pause = wasOnline ? backoff(this.failures++, platform.timing) : 0;
+    const timer = setTimeout(() => {
       this.cancelRetry = when(() => network.online, retry, { signal });
-    } else if (this.failures < MOST_RETRIES) {
-      const timer = setTimeout(retry, backoff(this.failures++, platform.timing));
-      this.cancelRetry = () => clearTimeout(timer);
-    }
+    }, pause);
+    this.cancelRetry = () => clearTimeout(timer);
   }
 }
