@@ -1,0 +1,41 @@
+import type { ProfileFields } from '@coursemate/contract';
+import { createClient } from '@coursemate/contract/client';
+import axios from 'axios';
+
+async function ask<Result>(helper: string, input?: unknown): Promise<Result> {
+  const { data } = await axios.post<{ result: Result; error?: string }>(
+    String(process.env.TEST_BACKSTAGE_URL),
+    { helper, input },
+  );
+  if (data.error) throw new Error(data.error);
+  return data.result;
+}
+
+async function enrol(helper: string, profile?: Partial<ProfileFields>) {
+  type Enrolled = Record<'id' | 'email' | 'password' | 'accessToken', string>;
+  const { id, email, password, accessToken } = await ask<Enrolled>(helper, profile);
+  const http = axios.create({
+    baseURL: process.env.EXPO_PUBLIC_API_URL,
+    headers: { Authorization: `Bearer ${accessToken}` },
+  });
+  return { id, email, password, api: createClient(http) };
+}
+
+export type Student = Awaited<ReturnType<typeof enrol>>;
+
+/** An account with no profile. */
+export const newcomer = () => enrol('signUp');
+/** A whole profile, not yet verified. */
+export const applicant = () => enrol('applicant');
+export const student = (displayName = 'Ada Obi') => enrol('student', { displayName });
+
+export const mailedCode = (to: string) => ask<string>('nextCode', to);
+export const mailedResetLink = async (to: string) =>
+  (await ask<{ link: string }>('nextResetLink', to)).link;
+
+export async function friends(): Promise<{ ada: Student; bola: Student }> {
+  const [ada, bola] = await Promise.all([student('Ada Obi'), student('Bọ́lá Adé')]);
+  await ada.api.requestConnection({ body: { userId: bola.id } });
+  await bola.api.acceptConnection({ params: { userId: ada.id } });
+  return { ada, bola };
+}

@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { startTestServer } from '@coursemate/server/testing';
+
+let stop = async () => {};
+
+export const stopServer = () => stop();
+
+/**
+ * Starts one real server for all of Jest's workers. Its code cannot load in React Native's test
+ * environment, so they reach its helpers over HTTP (see `backstage.ts`).
+ */
+export default async function startServer() {
+  const server = await startTestServer({ RATE_LIMIT_SCALE: '100' });
+  const helpers = new Map(
+    Object.entries({
+      signUp: server.signUp,
+      applicant: server.applicant,
+      student: server.student,
+      nextCode: server.mailbox.nextCode.bind(server.mailbox),
+      nextResetLink: server.mailbox.nextResetLink.bind(server.mailbox),
+    }),
+  );
+  const backstage = createServer((request, response) => {
+    response.setHeader('connection', 'close');
+    json(request)
+      .then(({ helper, input }) => helpers.get(helper)(input))
+      .then(
+        (result) => response.end(JSON.stringify({ result })),
+        (error) => response.end(JSON.stringify({ error: String(error) })),
+      );
+  }).listen(0, '127.0.0.1');
+  await once(backstage, 'listening');
+
+  process.env.EXPO_PUBLIC_API_URL = server.url;
+  process.env.TEST_BACKSTAGE_URL = `http://127.0.0.1:${backstage.address().port}`;
+  stop = async () => {
+    backstage.close();
+    await server.stop();
+  };
+}
