@@ -108,3 +108,24 @@ test('a screen that crashes offers a way back in', async ({ phone, campus }) => 
   await phone.tap('Start again');
   await expect(phone.item('Fine on the server')).toBeVisible();
 });
+
+test('Tab goes down the screen in order, and skips the tabs that are covered', async ({
+  phone,
+  friends: { ada, musa },
+}) => {
+  await share(musa, 'First');
+  await share(musa, 'Second');
+  await phone.signIn(ada, 'chats');
+  await phone.tab('Feed').click();
+  await expect(phone.item('First')).toBeVisible();
+  await phone.post('Third');
+
+  await phone.button('Find students').focus();
+  const visited = [];
+  for (let stop = 0; stop < 7; stop++) {
+    await phone.page.keyboard.press('Tab');
+    visited.push(await phone.page.evaluate(() => document.activeElement?.textContent));
+  }
+  const [byAda, byMusa] = ['Ada Obi', 'Musa Bello'].map((name) => expect.stringContaining(name));
+  expect(visited).toEqual([byAda, 'Third', byMusa, 'Second', byMusa, 'First', 'Feed']);
+});

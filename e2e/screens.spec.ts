@@ -74,7 +74,16 @@ test.describe('axe finds nothing serious, in light or dark', () => {
 
   test('on a new student’s empty screens, forms and failures', async ({ phone, campus }) => {
     const see = viewer(phone);
+    const feed = Promise.withResolvers();
+    await phone.page.route(
+      '**/feed/network',
+      (route) => feed.promise.then(() => route.continue()),
+      { times: 1 },
+    );
     await phone.signIn(await campus.student());
+    await expect(phone.role('progressbar', 'Loading')).toBeVisible();
+    await inspect(phone.page, 'feed-loading');
+    feed.resolve(undefined);
     await see('feed-empty', 'Your feed starts with your people');
     await phone.tab('Chats').click();
     await see('chats-empty', 'No chats yet');
@@ -193,5 +202,13 @@ test.describe('axe finds nothing serious, in light or dark', () => {
     await phone.page.context().setOffline(true);
     await phone.send('Please bring it');
     await see('conversation-offline', /^Offline\./);
+    await phone.tap('Back');
+    await phone.tab('Feed').click();
+    await see('feed-offline', 'Who has the PCH 401');
+    await dami.api.removeConnection({ params: { userId: me.id } });
+    await phone.page.context().setOffline(false);
+    await phone.tab('Chats').click();
+    await phone.follow('Please bring it');
+    await see('conversation-read-only', 'You are no longer connected');
   });
 });

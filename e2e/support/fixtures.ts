@@ -21,7 +21,8 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { server: Server }>({
   server: [
-    async ({ browserName: _ }, provide) => {
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
+    async ({}, provide) => {
       const server = new Server();
       await server.start();
       await provide(server);

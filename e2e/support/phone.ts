@@ -121,6 +121,16 @@ export class Phone {
     await this.field('Your post').fill(text);
     await this.tap('Post');
     await expect(this.item(text)).toBeVisible();
+    await expect(this.page).toHaveURL(`${this.origin}/app/`);
+  }
+
+  /** The texts of the posts or messages on show, from the top of the screen down. */
+  itemsFromTop() {
+    return this.role('article').evaluateAll((items) =>
+      items
+        .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((item) => item.textContent),
+    );
   }
 
   async send(text: string) {

@@ -46,6 +46,9 @@
       :focus-visible {
         outline-offset: -2px;
       }
+      div:has(> [data-cell]) {
+        reading-flow: source-order;
+      }
       * {
         scrollbar-width: thin;
       }

@@ -6,6 +6,7 @@ import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { IconButton } from '../ui/button';
 import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
 import { RefreshCw } from '../ui/glyphs';
+import { ListCell } from '../ui/list-cell';
 import { Notice } from '../ui/notice';
 import type { SkeletonShape } from '../ui/skeleton';
 import { Spinner } from '../ui/spinner';
@@ -56,6 +57,7 @@ export const List = observer(function List<Item extends { id: string }>(props: L
       <FlashList
         ref={listRef}
         data={items}
+        CellRendererComponent={ListCell}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderItem(item)}
         // These lists grow at the top, where what is new should be seen.

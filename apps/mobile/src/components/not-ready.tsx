@@ -25,7 +25,7 @@ export const NotReady = observer(function NotReady({ source, shape = 'rows' }: N
     <EmptyState
       trouble
       glyph={isOffline ? WifiOff : CircleAlert}
-      title={isOffline ? 'No connection' : 'We could not show this'}
+      title={isOffline ? 'No connection' : 'This did not load'}
       message={isOffline ? 'This will load by itself once you are back online.' : error}
       action={{ label: 'Try again', kind: 'soft', onPress: () => void source.load() }}
     />

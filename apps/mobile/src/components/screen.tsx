@@ -38,7 +38,7 @@ export function Screen(props: ScreenProps) {
   }[kind];
 
   return (
-    <Frame aboveTabs={kind === 'tab'}>
+    <Frame aboveTabs={kind === 'tab'} inert={kind === 'tab' && !isFocused}>
       <Header title={heading} leading={leading} actions={actions} />
       {isFocused && <OfflineBanner note={offlineNote} />}
       <Stack grow>

@@ -100,11 +100,6 @@ function Destination({
     >
       <View style={!rail && [styles.pill, isCurrent && styles.current]}>
         <Icon glyph={glyph} size="lg" color={color} />
-        {!rail && (
-          <View style={styles.corner}>
-            <CountBadge count={count} />
-          </View>
-        )}
       </View>
       <Text
         variant={rail ? 'label' : 'caption'}
@@ -114,7 +109,9 @@ function Destination({
       >
         {label}
       </Text>
-      {rail && <CountBadge count={count} />}
+      <View style={!rail && styles.corner}>
+        <CountBadge count={count} />
+      </View>
     </Touchable>
   );
 }
@@ -135,7 +132,7 @@ const useStyles = themed((colors) => ({
     paddingBottom: space.xs,
   },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xxs, borderRadius: radius.md },
-  corner: { position: 'absolute', top: -space.xs, left: '100%', marginLeft: -space.xl },
+  corner: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
   rail: { width: size.rail, gap: space.xs, padding: space.md },
   railItem: {
     flexDirection: 'row',

@@ -5,15 +5,12 @@ import {
   NavigationContainer,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { Routes } from '../components/routes';
 import { useColors, useScheme } from '../ui/theme';
 import { watchLinks } from './address-bar';
 import { pathOf, type Paths } from './links';
-
-export const Stack = createNativeStackNavigator<Routes>();
 
 /** Screens draw their own headers. */
 export const BARE = { headerShown: false };

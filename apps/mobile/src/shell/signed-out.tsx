@@ -4,7 +4,8 @@ import { SignUpScreen } from '../features/auth/sign-up-screen';
 import { TermsScreen } from '../features/auth/terms-screen';
 import { WelcomeScreen } from '../features/auth/welcome-screen';
 import { SIGNED_OUT_PATHS } from './links';
-import { BARE, Navigation, Stack } from './navigation';
+import { BARE, Navigation } from './navigation';
+import { Stack } from './stack';
 
 export function SignedOut() {
   return (

@@ -25,7 +25,7 @@ export function Chip({ label, glyph, checked, ...press }: ChipProps) {
       {...press}
     >
       {glyph && <Icon glyph={glyph} size="sm" color={checked ? 'onAction' : 'text'} />}
-      <Text variant="label" color={checked ? 'onAction' : 'text'} centered>
+      <Text variant="label" color={checked ? 'onAction' : 'text'} centered style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -46,6 +46,7 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.sunken,
   },
+  label: { fontWeight: '500' },
   checked: { backgroundColor: colors.action },
   checkedPressed: { backgroundColor: colors.actionPressed },
 }));

@@ -9,8 +9,15 @@ import { themed, useIsWide } from './theme';
 const ALL_EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
 const ABOVE_TABS: Edge[] = ['top', 'left', 'right'];
 
+interface FrameProps {
+  aboveTabs?: boolean;
+  /** Out of a keyboard's reach in a browser, where a covered tab is still in the page. */
+  inert?: boolean;
+  children: ReactNode;
+}
+
 /** A readable column, clear of the status bar, the home bar and the keyboard. */
-export function Frame({ aboveTabs, children }: { aboveTabs?: boolean; children: ReactNode }) {
+export function Frame({ aboveTabs, children, ...rest }: FrameProps) {
   const styles = useStyles();
   const isWide = useIsWide();
   const column = <View style={[styles.column, isWide && styles.ruled]}>{children}</View>;
@@ -19,6 +26,7 @@ export function Frame({ aboveTabs, children }: { aboveTabs?: boolean; children: 
       role="main"
       edges={aboveTabs && !isWide ? ABOVE_TABS : ALL_EDGES}
       style={styles.page}
+      {...rest}
     >
       {aboveTabs ? column : <AboveKeyboard>{column}</AboveKeyboard>}
     </SafeAreaView>

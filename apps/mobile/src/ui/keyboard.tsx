@@ -1,6 +1,7 @@
+import { size, space } from '@coursemate/design';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,6 +19,11 @@ export function AboveKeyboard({ children }: { children: ReactNode }) {
       {children}
     </KeyboardAvoidingView>
   );
+}
+
+/** For a form low on the page: keeps the focused field, and the button under it, in sight. */
+export function KeyboardScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={size.control + space.xxl} {...props} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -7,7 +7,7 @@ import { BookOpen, Ear, Eye, PencilLine } from '../../ui/glyphs';
 const STYLES = {
   visual: { label: 'Visual', detail: 'Diagrams, charts and tables', glyph: Eye },
   reading: { label: 'Reading', detail: 'Notes, handouts and textbooks', glyph: BookOpen },
-  practice: { label: 'Practice', detail: 'Past questions and worked examples', glyph: PencilLine },
+  practice: { label: 'Practice', detail: 'Past questions and exercises', glyph: PencilLine },
   listening: { label: 'Listening', detail: 'Lectures and talking it through', glyph: Ear },
 } satisfies Record<LearningStyle, object>;
 

@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from '../../ui/list-cell';
 import { MenuRow } from '../../ui/menu-row';
 import { SearchField } from '../../ui/search-field';
 import { PickerField } from './picker-field';
@@ -47,6 +48,7 @@ function Suggestions({ choices, onPick }: { choices: string[]; onPick: (choice: 
       </View>
       <FlashList
         data={found}
+        CellRendererComponent={ListCell}
         keyExtractor={(choice) => choice}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -80,7 +80,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.cover,
   },
   entry: { alignItems: 'baseline' },
-  name: { flexShrink: 0 },
+  name: { flexShrink: 0, minWidth: size.target },
   blank: { flex: 1, borderBottomWidth: size.stroke.rule, borderColor: colors.cover },
   written: { paddingLeft: space.xs, fontStyle: 'italic' },
 }));

@@ -1,6 +1,8 @@
 import { AgeBand, PRODUCT_NAME, SignUpInput } from '@coursemate/contract';
+import { size } from '@coursemate/design';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useApp } from '../../components/app-context';
 import { FormCheckbox, FormEmail, FormPassword } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/submit-button';
@@ -11,7 +13,6 @@ import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { ChoiceGroup } from '../../ui/choice-group';
 import { ScrollBody } from '../../ui/frame';
-import { ScrollText } from '../../ui/glyphs';
 import { Notice } from '../../ui/notice';
 import { Stack } from '../../ui/stack';
 
@@ -68,12 +69,12 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         {isTooYoung && (
           <Notice>{`Sorry, ${PRODUCT_NAME} is for students who are 16 or older. We will be glad to have you when you turn 16.`}</Notice>
         )}
-        <Stack gap="sm">
+        <Stack>
           {age.field.value === '16-17' && (
             <FormCheckbox
               control={control}
               name="guardianConsent"
-              label="My parent or guardian agrees to my joining"
+              label="My parent or guardian agrees"
             />
           )}
           <FormCheckbox
@@ -81,16 +82,20 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
             name="acceptedTerms"
             label="I accept the terms and rules"
           />
+          <Button
+            kind="plain"
+            compact
+            label="Read the terms and rules"
+            onPress={() => navigation.navigate('Terms')}
+            style={styles.underLabel}
+          />
         </Stack>
         <SubmitButton label="Create account" submission={submission} disabled={isTooYoung} />
-        <Button
-          kind="plain"
-          compact
-          glyph={ScrollText}
-          label="Read the terms and rules"
-          onPress={() => navigation.navigate('Terms')}
-        />
       </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  underLabel: { alignSelf: 'flex-start', marginLeft: size.icon.lg },
+});

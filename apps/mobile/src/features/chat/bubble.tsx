@@ -74,8 +74,8 @@ export const Bubble = memo(function Bubble({ conversation, row, day, startsRun }
 });
 
 const useStyles = themed((colors) => ({
-  line: { paddingHorizontal: space.md, paddingTop: space.xxs },
-  spaced: { paddingTop: space.sm },
+  line: { paddingHorizontal: space.md, paddingTop: space.xs },
+  spaced: { paddingTop: space.md },
   day: { paddingTop: space.sm, paddingBottom: space.md },
   // The time sits beside a short message, and wraps beneath a long one.
   bubble: {

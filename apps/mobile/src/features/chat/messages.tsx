@@ -11,6 +11,7 @@ import type { ConversationModel, MessageRow } from '../../stores/app';
 import { EmptyState } from '../../ui/empty-state';
 import { ScrollBody } from '../../ui/frame';
 import { MessageCircle } from '../../ui/glyphs';
+import { ListCell } from '../../ui/list-cell';
 import { Bubble } from './bubble';
 
 /** Opens at the newest message, follows arrivals from near there, and holds still for history. */
@@ -56,6 +57,7 @@ export const Messages = observer(function Messages({
       aria-label="Messages"
       tabIndex={0}
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={(row) => row.key}
       maintainVisibleContentPosition={LIKE_A_CHAT}
       keyboardShouldPersistTaps="handled"

@@ -8,7 +8,6 @@ import { useNavigator } from '../../components/routes';
 import { tickingNow } from '../../components/ticking-now';
 import { clockTime } from '../../components/time';
 import { useCommand } from '../../components/use-command';
-import { counted } from '../../components/wording';
 import { Button } from '../../ui/button';
 import { Clock } from '../../ui/glyphs';
 import { Intro } from '../../ui/intro';
@@ -17,14 +16,18 @@ import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 
-function standing({ lockedUntil, attemptsLeft, expiresAt }: CodeState, now: number) {
+/** What to say of the code's state. The reply to a wrong code has already given the tries left. */
+function standing(
+  { lockedUntil, attemptsLeft, expiresAt }: CodeState,
+  now: number,
+  wasJustTold: boolean,
+) {
   if (lockedUntil && Date.parse(lockedUntil) > now) {
-    return `No attempts left. You can try again at ${clockTime(lockedUntil)} WAT.`;
+    return `No tries left. You can try again at ${clockTime(lockedUntil)} WAT.`;
   }
   if (expiresAt && Date.parse(expiresAt) < now) return 'That code has expired. Send a new one.';
-  if (attemptsLeft > 0 && attemptsLeft < EMAIL_CODE.attempts)
-    return `${counted(attemptsLeft, 'attempt')} left.`;
-  return undefined;
+  if (wasJustTold || attemptsLeft === 0 || attemptsLeft === EMAIL_CODE.attempts) return undefined;
+  return `You have ${attemptsLeft} ${attemptsLeft === 1 ? 'try' : 'tries'} left.`;
 }
 
 export const CodeForm = observer(function CodeForm({
@@ -44,7 +47,7 @@ export const CodeForm = observer(function CodeForm({
     defaultValues: { code: '' },
     command: ({ code }) => verification.confirm(code),
   });
-  const note = standing(state, tickingNow());
+  const note = standing(state, tickingNow(), form.formState.errors.code !== undefined);
 
   async function resend() {
     await verification.sendCode(email);

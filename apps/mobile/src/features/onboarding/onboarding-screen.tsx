@@ -49,7 +49,12 @@ export const OnboardingScreen = observer(function OnboardingScreen({
     },
   });
 
-  useFocusEffect(useCallback(() => draft.set({ ...draft.value, step: number }), [draft, number]));
+  useFocusEffect(
+    useCallback(() => {
+      draft.set({ ...draft.value, step: number });
+      navigation.setParams({ step: number });
+    }, [draft, navigation, number]),
+  );
   useEffect(() => {
     const { unsubscribe } = form.watch((_, { name }) => {
       if (name) draft.set({ ...draft.value, [name]: form.getValues(name) });

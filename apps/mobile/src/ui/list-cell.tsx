@@ -1,0 +1,2 @@
+/** On a phone, FlashList's own cell will do: screen readers there go by position. */
+export const ListCell = undefined;
