@@ -39,14 +39,14 @@ export const RelationButtons = observer(function RelationButtons({
       compact
       busy={person.busy}
       disabled={!online}
-      style={full || relation === 'received' ? { flex: 1 } : undefined}
+      style={full || relation === 'received' ? { flexGrow: 1, minWidth: '45%' } : undefined}
       {...props}
     />
   );
   const ask = () => setAsking(true);
 
   return (
-    <Inline gap="sm">
+    <Inline gap="sm" wrap>
       {relation === 'none' &&
         button({
           kind: full ? 'primary' : 'soft',

@@ -1,6 +1,7 @@
-import { PRODUCT_NAME } from '@coursemate/contract';
+import { APP_PATH, PRODUCT_NAME } from '@coursemate/contract';
 import {
   DefaultTheme,
+  getPathFromState,
   getStateFromPath,
   NavigationContainer,
   type LinkingOptions,
@@ -24,6 +25,11 @@ function linkingTo(config: Paths): LinkingOptions<Routes> {
   return {
     config,
     prefixes: [''],
+    getPathFromState(state) {
+      const path = getPathFromState(state, config);
+      // Without its slash, every reload of the first screen would cost a redirect.
+      return path === APP_PATH ? `${path}/` : path;
+    },
     // The link that opened the app arrives as `firstPath`, once and in the right stage.
     getInitialURL: () => null,
     subscribe: (open) => watchLinks((url) => open(pathOf(url))),

@@ -18,7 +18,7 @@ export function Header({ title, leading, actions, ruled = true }: HeaderProps) {
       {leading}
       <Inline grow>
         {typeof title === 'string' ? (
-          <Text role="heading" variant={leading ? 'heading' : 'title'} numberOfLines={1}>
+          <Text role="heading" variant={leading ? 'heading' : 'title'} numberOfLines={2}>
             {title}
           </Text>
         ) : (

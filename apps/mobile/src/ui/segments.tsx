@@ -14,7 +14,7 @@ interface SegmentsProps<Key extends string> {
 export function Segments<Key extends string>({ segments, current, onSelect }: SegmentsProps<Key>) {
   const styles = useStyles();
   return (
-    <Inline role="tablist" style={styles.strip}>
+    <Inline wrap role="tablist" style={styles.strip}>
       {segments.map(({ key, label, count = 0 }) => (
         <Touchable
           key={key}

@@ -26,6 +26,7 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...res
 
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
-  wraps: { flexShrink: 1 },
+  // Without a zero minimum, a browser lets one long word push out of its row.
+  wraps: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

@@ -41,7 +41,7 @@ export const Bubble = memo(function Bubble({ conversation, row, day, startsRun }
         <Text selectable style={styles.text}>
           {text}
         </Text>
-        <Inline gap="xxs">
+        <Inline gap="xs">
           <Text variant="caption" color="textMuted">
             {clockTime(sentAt)}
           </Text>
@@ -50,7 +50,7 @@ export const Bubble = memo(function Bubble({ conversation, row, day, startsRun }
       </View>
       {state === 'failed' && (
         <View style={styles.failure}>
-          <Text variant="detail" color="danger" role="alert">
+          <Text variant="detail" color="danger" role="alert" style={styles.reason}>
             Not sent. {failure}
           </Text>
           <Inline>
@@ -94,5 +94,6 @@ const useStyles = themed((colors) => ({
   theirs: { alignSelf: 'flex-start', backgroundColor: colors.raised },
   myFirst: { borderTopRightRadius: space.xs },
   theirFirst: { borderTopLeftRadius: space.xs },
+  reason: { maxWidth: '84%', textAlign: 'right' },
   failure: { alignItems: 'flex-end', paddingTop: space.xs },
 }));

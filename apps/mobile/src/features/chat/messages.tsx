@@ -26,7 +26,7 @@ export const Messages = observer(function Messages({
 }: {
   conversation: ConversationModel;
 }) {
-  const { rows, status, loadingOlder, olderError } = conversation;
+  const { rows, status, hasOlder, loadingOlder, olderError } = conversation;
   const list = useRef<FlashListRef<MessageRow>>(null);
   const now = tickingNow();
 
@@ -69,13 +69,13 @@ export const Messages = observer(function Messages({
       }
       renderItem={({ item, index }) => {
         const before = rows[index - 1];
-        const startsDay = !before || !isSameDay(before.sentAt, item.sentAt);
+        const startsDay = before ? !isSameDay(before.sentAt, item.sentAt) : !hasOlder;
         return (
           <Bubble
             conversation={conversation}
             row={item}
             day={startsDay ? dayName(item.sentAt, now) : undefined}
-            startsRun={startsDay || before.mine !== item.mine}
+            startsRun={startsDay || before?.mine !== item.mine}
           />
         );
       }}

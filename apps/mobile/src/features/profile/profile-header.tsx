@@ -83,7 +83,7 @@ function OwnButtons() {
   const styles = useStyles();
   const navigation = useNavigator();
   return (
-    <Inline gap="sm">
+    <Inline gap="sm" wrap>
       <Button
         kind="soft"
         compact
@@ -129,7 +129,7 @@ function Tags({ label, tags }: { label: string; tags: string[] }) {
 const useStyles = themed((colors) => ({
   header: { padding: space.lg, borderBottomWidth: space.sm, borderColor: colors.sunken },
   fact: { alignItems: 'flex-start' },
-  half: { flex: 1 },
+  half: { flexGrow: 1, minWidth: '48%' },
   posts: {
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
