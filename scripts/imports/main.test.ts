@@ -36,6 +36,7 @@ it.each([
   [`${SERVER}/features/feed/routes.ts`, './queries.ts'],
   [`${SERVER}/features/feed/routes.ts`, '../../platform/clock.ts'],
   [`${SERVER}/platform/mail.test.ts`, '../features/posts/queries.ts'],
+  [`${SERVER}/features/catalogue/tags.ts`, '../../../data/tags.json'],
   [`${SERVER}/testing/index.ts`, '../app.ts'],
   [`${APP}/shell/Tabs.tsx`, '../features/feed/Feed'],
   [`${APP}/stores/feed.ts`, 'mobx'],

@@ -11,6 +11,8 @@ export interface Place {
   layer: string | undefined;
   feature: string | undefined;
   isFeatureIndex: boolean;
+  /** JSON outside the layers. It imports nothing, so any layer may read it. */
+  isData: boolean;
   /** A test, or something in a `testing` folder. */
   isTest: boolean;
 }
@@ -27,6 +29,7 @@ export function placeOf(path: string): Place {
     layer,
     feature: layer === 'features' ? name : undefined,
     isFeatureIndex: layer === 'features' && rest.join('/') === 'index',
+    isData: !layer && path.endsWith('.json'),
     isTest: parts.includes('testing') || /\.(test|spec)\.tsx?$/.test(path),
   };
 }

@@ -50,6 +50,7 @@ function checkPath(from: Place, to: Place): string | undefined {
   }
   if (from.isTest || from.workspace === 'e2e') return undefined;
   if (to.isTest) return 'only tests import test code';
+  if (to.isData) return undefined;
 
   const layers = LAYERS[from.workspace] ?? [];
   if (layers.indexOf(to.layer ?? '') < layers.indexOf(from.layer ?? '')) {
