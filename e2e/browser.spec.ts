@@ -129,3 +129,17 @@ test('Tab goes down the screen in order, and skips the tabs that are covered', a
   const [byAda, byMusa] = ['Ada Obi', 'Musa Bello'].map((name) => expect.stringContaining(name));
   expect(visited).toEqual([byAda, 'Third', byMusa, 'Second', byMusa, 'First', 'Feed']);
 });
+
+test('Back into a screen from before sign-in stays in the app', async ({ phone, campus }) => {
+  await phone.open('sign-up');
+  await phone.tap('Read the terms and rules');
+  await expect(phone.heading('Who can join')).toBeVisible();
+  const other = new Phone(await phone.page.context().newPage(), phone.origin);
+  await other.signIn(await campus.student());
+  await phone.page.bringToFront();
+  await expect(phone.tab('Feed')).toBeVisible();
+
+  await phone.page.goBack();
+  await expect(phone.page).toHaveURL(`${phone.origin}/app/`);
+  await expect(phone.text('Your feed starts with your people')).toBeVisible();
+});

@@ -21,10 +21,23 @@ const TITLE = {
     options?.title ? `${options.title} · ${PRODUCT_NAME}` : PRODUCT_NAME,
 };
 
+/** The stage's first screen stands in for the bare address, and for any that the stage lacks. */
+function stateAt(path: string, paths: Paths) {
+  const named = path === `${APP_PATH}/` ? undefined : getStateFromPath(path, paths);
+  return (
+    named ?? {
+      routes: Object.keys(paths.screens)
+        .slice(0, 1)
+        .map((name) => ({ name })),
+    }
+  );
+}
+
 function linkingTo(config: Paths): LinkingOptions<Routes> {
   return {
     config,
     prefixes: [''],
+    getStateFromPath: (path) => stateAt(path, config),
     getPathFromState(state) {
       const path = getPathFromState(state, config);
       // Without its slash, every reload of the first screen would cost a redirect.
@@ -47,7 +60,7 @@ export function Navigation({ paths, firstPath, children }: NavigationProps) {
   const isDark = useScheme() === 'dark';
   const [linking] = useState(() => paths && linkingTo(paths));
   const [initialState] = useState(() =>
-    firstPath ? getStateFromPath(firstPath, paths) : undefined,
+    firstPath && paths ? stateAt(firstPath, paths) : undefined,
   );
   const theme = useMemo(
     () => ({
