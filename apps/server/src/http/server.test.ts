@@ -71,6 +71,11 @@ test.each(['/health', '/me', '/nowhere', '/app/anything'])(
   },
 );
 
+test('the app may run its own scripts, and no others', async () => {
+  const policy = (await get('/app/')).headers.get('content-security-policy');
+  expect(policy.split(';')).toContain("script-src 'self' 'wasm-unsafe-eval'");
+});
+
 test.each(['/app/../package.json', '/app/%2e%2e/package.json', '/app/..%2fpackage.json'])(
   '%s reaches nothing outside the web build',
   async (path) => {

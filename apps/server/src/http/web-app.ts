@@ -11,6 +11,10 @@ const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}\./;
 
 /** Serves the app's web build under `APP_PATH`. */
 export async function serveWebApp(web: FastifyInstance): Promise<void> {
+  // The API's policy, which allows nothing, would otherwise win over the one below.
+  web.addHook('onRequest', async (_request, reply) => {
+    reply.removeHeader('content-security-policy');
+  });
   await web.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
