@@ -1,8 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import type { NewMessage } from '@coursemate/contract';
 import { sql } from 'kysely';
 import { v7 as uuidv7 } from 'uuid';
 import { visibleConversations } from '../../access/chat.ts';
 import type { Context } from '../../platform/context.ts';
+import { statement } from '../../platform/database/statement.ts';
 import { notFound, type Problem } from '../../platform/problem.ts';
 import { notConnected } from './commands.ts';
 import type { MessageRow } from './present.ts';
@@ -37,23 +39,19 @@ function outcomeOf(send: Send, id: string, now: Date, verdict: Verdict | undefin
 }
 
 /**
- * Judges and stores many sends in one statement, and so one commit. A refusal is a row of the
- * result, not an error, so it spoils no other send. No two may share a sender and a `clientId`.
- *
  * Each counter is raised under its conversation's row lock, which makes `seq` the order of commits.
  * Locks are taken in order of id, so that two processes cannot deadlock.
  */
-export async function commitSends({ db, clock }: Context, sends: Send[]): Promise<Outcome[]> {
-  const now = clock.now();
-  const batch = sends.map((send) => ({ id: uuidv7(), ...send }));
-  const { rows } = await sql<Verdict>`
+const judgeAndStore = statement(
+  { batch: 'text', now: 'timestamptz' },
+  ({ batch, now }) => sql<Verdict>`
     with judged as materialized (
       select send.*, chat.peer_id, chat.can_send, (
         select to_json(m) from messages m
         where m.sender_id = send."senderId" and m.client_id = send."clientId"
       ) as known
       from rows from (
-        json_to_recordset(${JSON.stringify(batch)}::text::json)
+        json_to_recordset(${batch}::json)
         as (id uuid, "conversationId" uuid, "senderId" uuid, "clientId" uuid, text text)
       ) with ordinality as send
       left join lateral (
@@ -62,7 +60,8 @@ export async function commitSends({ db, clock }: Context, sends: Send[]): Promis
       ) chat on true
     ), accepted as materialized (
       select *, count(*) over (partition by "conversationId" order by ordinality desc) - 1 as followers
-      from judged where can_send and known is null
+      -- "is null" would be estimated at one row, and the join below planned in quadratic time.
+      from judged where can_send and num_nulls(known) > 0
     ), locked as materialized (
       select held.id, tally.added
       from (
@@ -82,7 +81,21 @@ export async function commitSends({ db, clock }: Context, sends: Send[]): Promis
       returning id, seq
     )
     select peer_id, can_send, known, stored.seq
-    from judged left join stored using (id) order by ordinality
-  `.execute(db);
+    from judged left join stored using (id) order by ordinality`,
+);
+
+/**
+ * Judges and stores many sends in one statement, and so one commit. A refusal is a row of the
+ * result, not an error, so it spoils no other send. No two may share a sender and a `clientId`.
+ */
+export async function commitSends({ db, clock }: Context, sends: Send[]): Promise<Outcome[]> {
+  const now = clock.now();
+  // Left to itself, uuid asks the system for random bytes once for each id.
+  const random = randomBytes(16 * sends.length);
+  const batch = sends.map((send, n) => ({
+    id: uuidv7({ random: random.subarray(16 * n) }),
+    ...send,
+  }));
+  const rows = await judgeAndStore(db, { batch: JSON.stringify(batch), now });
   return batch.map((send, index) => outcomeOf(send, send.id, now, rows[index]));
 }
