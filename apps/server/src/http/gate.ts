@@ -1,6 +1,8 @@
 import type { Access } from '@coursemate/contract';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
+import { sharedLookup } from '../platform/database/shared-lookup.ts';
+import { statement } from '../platform/database/statement.ts';
 import type { Row } from '../platform/database/tables.ts';
 import { Problem } from '../platform/problem.ts';
 
@@ -20,14 +22,19 @@ export function readAccessToken(context: Context, token: string | undefined): Vi
   return { id: claims.sub, signInId: claims.sid };
 }
 
+const loadStandings = statement(
+  { signInIds: 'uuid[]' },
+  ({ signInIds }) => sql<Pick<Row<'users'>, 'id' | 'verification_status' | 'is_active'>>`
+    select s.id, u.verification_status, u.is_active
+    from sign_ins s join users u on u.id = s.user_id
+    -- The subquery hides how many ids there are, or PostgreSQL would plan each call afresh.
+    where s.id = any ((select ${signInIds})::uuid[])`,
+);
+const findStanding = sharedLookup((db, signInIds) => loadStandings(db, { signInIds }));
+
 /** Standing comes from the database on every call, so a token never outlasts it. */
 export async function admit(context: Context, viewer: Viewer, access: Access): Promise<void> {
-  const { rows } = await sql<Pick<Row<'users'>, 'verification_status' | 'is_active'>>`
-    select u.verification_status, u.is_active
-    from sign_ins s join users u on u.id = s.user_id
-    where s.id = ${viewer.signInId}
-  `.execute(context.db);
-  const [standing] = rows;
+  const standing = await findStanding(context.db, viewer.signInId);
   if (!standing) throw notSignedIn();
   if (access !== 'verified' || standing.is_active) return;
   throw standing.verification_status === 'verified'
