@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Row } from '../platform/database/tables.ts';
 import { areConnected } from './connections.ts';
 import { passesModeration } from './moderation.ts';
@@ -15,7 +15,8 @@ export function visibleConversations(viewer: UserRef) {
   const peer = sql<string>`(case when c.low_id = ${viewer} then c.high_id else c.low_id end)`;
   return sql<VisibleConversation>`(
     select c.*, ${peer} as peer_id, (
-      (select count(*) from users where id in (c.low_id, c.high_id) and is_active) = 2
+      exists (select from users where id = c.low_id and is_active)
+      and exists (select from users where id = c.high_id and is_active)
       and ${areConnected(sql.ref('c.low_id'), sql.ref('c.high_id'))}
     ) as can_send
     from conversations c
@@ -23,10 +24,11 @@ export function visibleConversations(viewer: UserRef) {
   )`;
 }
 
-export function visibleMessages(viewer: UserRef) {
+/** Naming the conversation has it judged once, instead of again for each of its messages. */
+export function visibleMessages(viewer: UserRef, conversationId: string | Expression<string>) {
   return sql<Row<'messages'>>`(
     select m.* from messages m
-    join ${visibleConversations(viewer)} parent on parent.id = m.conversation_id
-    where ${passesModeration('m', 'sender_id', viewer)}
+    where m.conversation_id = ${conversationId} and ${passesModeration('m', 'sender_id', viewer)}
+      and exists (select from ${visibleConversations(viewer)} parent where parent.id = ${conversationId})
   )`;
 }

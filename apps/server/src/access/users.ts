@@ -15,19 +15,23 @@ export type VisibleUser = Omit<Row<'users'>, ProfileColumn> & {
   [Column in ProfileColumn]: NonNullable<Row<'users'>[Column]>;
 } & { school: string; institution_name: string };
 
-export function noBlockBetween(one: UserRef, other: UserRef) {
-  return sql<boolean>`(
-    not exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
-    and not exists (select from blocks where blocked_id = ${one} and blocker_id = ${other})
-  )`;
+/** Written as a list, which PostgreSQL reads once for a query instead of probing for each row. */
+export function noBlockBetween(viewer: UserRef, other: UserRef) {
+  return sql<boolean>`(${other} in (
+    select blocked_id from blocks where blocker_id = ${viewer}
+    union all
+    select blocker_id from blocks where blocked_id = ${viewer}
+  )) is not true`;
 }
 
 /** Verified students who are not suspended, not leaving, and on neither side of a block. */
 export function visibleUsers(viewer: UserRef) {
+  // Unlike a join, these are looked up only for the rows that survive a sort and a limit.
   return sql<VisibleUser>`(
-    select u.*, coalesce(i.short_name, i.name) as school, i.name as institution_name
+    select u.*,
+      (select coalesce(short_name, name) from institutions where id = u.institution_id) as school,
+      (select name from institutions where id = u.institution_id) as institution_name
     from users u
-    left join institutions i on i.id = u.institution_id
     where u.is_active and ${noBlockBetween(viewer, sql.ref('u.id'))}
   )`;
 }

@@ -27,10 +27,11 @@ type ConversationRow = Awaited<
 
 /** Each conversation's last message and unread count, as they stood at the `rev` already read. */
 async function loadPreviews({ db }: Context, viewerId: string, chats: ConversationRow[]) {
+  const messages = visibleMessages(viewerId, sql.ref('chat.id'));
   const { rows } = await sql<Row<'messages'> & { unread_count: number }>`
     select latest.*, (
-      select count(*) from ${visibleMessages(viewerId)} m
-      where m.conversation_id = chat.id and m.seq > chat.read_seq and m.seq <= chat.rev
+      select count(*) from ${messages} m
+      where m.seq > chat.read_seq and m.seq <= chat.rev
         and m.sender_id is distinct from ${viewerId}
     ) as unread_count
     from unnest(
@@ -38,8 +39,8 @@ async function loadPreviews({ db }: Context, viewerId: string, chats: Conversati
       ${chats.map((chat) => chat.rev)}::int[],
       ${chats.map((chat) => chat.read_seq ?? 0)}::int[]
     ) as chat (id, rev, read_seq), lateral (
-      select * from ${visibleMessages(viewerId)} m
-      where m.conversation_id = chat.id and m.seq <= chat.rev
+      select * from ${messages} m
+      where m.seq <= chat.rev
       order by m.seq desc limit 1
     ) latest
   `.execute(db);

@@ -22,9 +22,8 @@ export async function listMessages(
   const before = pages.read(cursor);
   const rev = await requireRev(context, viewerId, id);
   const rows = await context.db
-    .selectFrom(visibleMessages(viewerId).as('message'))
+    .selectFrom(visibleMessages(viewerId, id).as('message'))
     .selectAll()
-    .where('conversation_id', '=', id)
     .where('seq', '<', before ?? rev + 1)
     .orderBy('seq', 'desc')
     .limit(sql.lit(pages.limit))
@@ -49,7 +48,7 @@ export async function listChanges(
   const rev = Math.min(head, since + CHANGES_PER_REPLY);
   const { rows } = await sql<Row<'messages'> & { is_visible: boolean }>`
     select changed.*, exists (
-      select from ${visibleMessages(viewerId)} visible where visible.id = changed.id
+      select from ${visibleMessages(viewerId, id)} visible where visible.seq = changed.seq
     ) as is_visible
     from (
       select * from messages where conversation_id = ${id} and seq > ${since} and seq <= ${rev}

@@ -2,7 +2,8 @@ export default /* sql */ `
 create extension if not exists pg_trgm;
 
 create table institutions (
-  id text primary key,
+  -- Looked up for every byline, and bytes compare faster than words.
+  id text collate "C" primary key,
   name text not null,
   short_name text,
   aliases text[] not null,
@@ -20,7 +21,7 @@ create table users (
   age_band text not null check (age_band in ('18+', '16-17')),
   display_name text,
   search_name text collate "C",
-  institution_id text references institutions,
+  institution_id text collate "C" references institutions,
   faculty text,
   course_name text,
   level text,
@@ -158,7 +159,8 @@ create table messages (
   text text not null,
   moderation moderation not null default 'shown',
   sent_at timestamptz not null,
-  unique (conversation_id, seq),
+  -- Unread messages are counted from this index alone.
+  unique (conversation_id, seq) include (sender_id, moderation),
   constraint one_message_per_client_id unique (sender_id, client_id)
 );
 -- A message starts with rev = seq, so only those changed since need a second index.
