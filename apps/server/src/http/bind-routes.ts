@@ -21,6 +21,11 @@ const RequestKey = z
   .regex(/^[ -~]{1,200}$/, 'Idempotency-Key must be 1 to 200 ASCII characters.')
   .optional();
 
+/** Compiled schemas accept, drop and refuse the same things, several times faster. */
+function compileReply(route: Route): Route {
+  return { ...route, reply: route.reply && z.compile(route.reply) };
+}
+
 /** Runs before the body is read, so that a stranger costs as little as possible. */
 async function guard(context: Context, route: Route, request: FastifyRequest): Promise<void> {
   if (route.access === 'public') return context.limits.spend('requestsByNetwork', request.ip);
@@ -61,7 +66,8 @@ export function bindRoutes(api: FastifyInstance, context: Context, handlers: Han
   const unbound = new Map<string, AnyHandler>(Object.entries(handlers));
   api.decorateRequest('viewer');
 
-  for (const [name, route] of Object.entries<Route>(routes)) {
+  for (const [name, declared] of Object.entries<Route>(routes)) {
+    const route = compileReply(declared);
     const handler = unbound.get(name);
     if (!handler) throw new Error(`The route ${name} has no handler.`);
     unbound.delete(name);
@@ -73,7 +79,8 @@ export function bindRoutes(api: FastifyInstance, context: Context, handlers: Han
       async handler(request, reply) {
         const json = await answer(context, route, handler, request);
         if (json === undefined) return reply.status(204).send();
-        return reply.type('application/json; charset=utf-8').send(json);
+        // Encoded here, or the ETag, the length and the socket would each do it again.
+        return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
       },
     });
   }

@@ -39,6 +39,8 @@ async function serveApi(api: FastifyInstance, context: Context, handlers: Handle
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+    // A page takes less time to compress than to hand to another thread and back.
+    syncThreshold: 64 * 1024,
     globalDecompression: false,
   });
   bindRoutes(api, context, handlers);

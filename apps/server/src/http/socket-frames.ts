@@ -9,6 +9,8 @@ export interface FrameHandlers {
   send(socket: StudentSocket, frame: SendFrame): Promise<void>;
 }
 
+const CompiledFrame = z.compile(ClientFrame);
+
 /** Enough of a send to tell its sender which one was refused. */
 const AttemptedSend = z.object({ type: z.literal('send'), clientId: z.string().max(100) });
 
@@ -32,7 +34,7 @@ export async function answerFrame(
     await context.limits.spend('framesByAccount', socket.viewer.id);
     if (!socket.isOpen) return;
     if (json === undefined) throw fieldProblem('frame', 'That frame is not valid JSON.');
-    const frame = validate(ClientFrame, json, 'frame');
+    const frame = validate(CompiledFrame, json, 'frame');
     if (frame.type === 'send') await handlers.send(socket, frame);
     else if (frame.type === 'ping') socket.send({ type: 'pong' });
     else throw fieldProblem('type', 'This socket is already signed in.');
