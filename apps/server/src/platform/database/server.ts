@@ -4,6 +4,9 @@ import { StartupError } from '../startup-error.ts';
 import { errorCode, isDatabaseUnavailable } from './errors.ts';
 import { CLOSE_TIMEOUT_SECONDS, type Pool, poolOptions } from './pool.ts';
 
+/** Compiling a query, or starting workers for it, takes longer than running any of ours. */
+const SHORT_QUERIES = { jit: 'off', max_parallel_workers_per_gather: 0 };
+
 /** Connects to a PostgreSQL server. The pool holds 10 connections unless the URL has `?max=`. */
 export async function connectToServer(url: string, logger: Logger): Promise<Pool> {
   const sql = createPool(url, logger);
@@ -25,7 +28,7 @@ function createPool(url: string, logger: Logger): postgres.Sql {
   try {
     return postgres(url, {
       ...poolOptions(logger),
-      connection: { application_name: 'coursemate', TimeZone: 'UTC' },
+      connection: { application_name: 'coursemate', TimeZone: 'UTC', ...SHORT_QUERIES },
       connect_timeout: 10,
       // The default grows to 20 seconds, which would outlast most restarts of the server.
       backoff: (retries) => Math.min(0.05 * 2 ** retries, 1),
