@@ -22,6 +22,7 @@ export async function serveWebApp(web: FastifyInstance): Promise<void> {
         defaultSrc: ["'self'"],
         // SQLite is WebAssembly, and react-native-web writes its styles into the page.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
         objectSrc: ["'none'"],
