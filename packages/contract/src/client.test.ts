@@ -29,3 +29,10 @@ test.each([200, 401, 502])(
     await expect(api.getMe()).rejects.toMatchObject({ status: 0, code: 'unreachable' });
   },
 );
+
+test('an empty 200 in place of a reply counts as unreachable', async () => {
+  const api = await clientOf((_, response) => response.end());
+  await expect(api.refresh({ body: { refreshToken: 'token' } })).rejects.toMatchObject({
+    status: 0,
+  });
+});

@@ -39,7 +39,7 @@ export class ApiError extends Error {
   }
 }
 
-const unreachable = () =>
+export const unreachable = () =>
   new ApiError(0, {
     code: 'unreachable',
     message: 'We could not reach the server. Check your connection and try again.',
@@ -75,7 +75,8 @@ async function send(http: AxiosInstance, route: Route, call: AnyCall = {}): Prom
     .catch((error: unknown) => {
       throw toApiError(error);
     });
-  if (typeof data === 'string' && data !== '') throw unreachable();
+  const isOurs = route.reply ? typeof data === 'object' && data !== null : !data;
+  if (!isOurs) throw unreachable();
   return route.reply ? data : undefined;
 }
 

@@ -15,6 +15,8 @@ export interface Change {
 
 /** Records that belong to one account each: its cache, drafts and outbox. */
 export interface LocalStore {
+  /** False for the stand-in that a browser tab uses when it cannot open the database. */
+  readonly isDurable: boolean;
   get(accountId: string, shelf: Shelf, key: string): Promise<string | null>;
   list(accountId: string, shelf: Shelf): Promise<{ key: string; value: string }[]>;
   /** Commits all of the changes or none. */

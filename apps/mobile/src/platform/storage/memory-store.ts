@@ -11,6 +11,7 @@ export function createMemoryStore(): LocalStore {
   }
 
   return {
+    isDurable: false,
     get: async (accountId, shelf, key) => records(accountId, shelf).get(key) ?? null,
     list: async (accountId, shelf) =>
       Array.from(records(accountId, shelf), ([key, value]) => ({ key, value })),

@@ -1,8 +1,8 @@
 import type { LocalStore } from './local-store';
 import { createMemoryStore } from './memory-store';
 
-/** A worker that fails to load never answers, so waiting for it needs an end. */
-const PATIENCE_MS = 8000;
+/** A worker that fails to load never answers. This is time enough to fetch one at 100 kbit/s. */
+const PATIENCE_MS = 30_000;
 
 /** Runs on memory where SQLite cannot have its files: in a second tab, and on plain HTTP. */
 export function openLocalStore(): Promise<LocalStore> {

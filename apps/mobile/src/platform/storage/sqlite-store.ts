@@ -50,6 +50,7 @@ export async function openSqliteStore(sql: Sql): Promise<LocalStore> {
       : sql.runAsync('replace into records values (?, ?, ?, ?)', [accountId, shelf, key, value]);
 
   return {
+    isDurable: true,
     async get(accountId, shelf, key) {
       const source = `select value ${ON_SHELF} and key = ?`;
       const [row] = await select<{ value: string }>(source, [accountId, shelf, key]);

@@ -71,6 +71,15 @@ test('a refused token is renewed, and the new one tried without waiting', async 
   expect((await link(1)).frames).toEqual([{ type: 'auth', token: 'second' }]);
 });
 
+test('a token that expired during an outage costs no further pause', async () => {
+  const { transport, owner, link } = await connect({ firstRetry: 600_000, longestRetry: 600_000 });
+  (await link(0)).socket.close(CLOSE_CODES.tryAgain);
+  await eventually(() => expect(owner.onDown).toHaveBeenCalled());
+  transport.probe();
+  (await link(1)).socket.close(CLOSE_CODES.notSignedIn);
+  expect((await link(2)).frames).toEqual([{ type: 'auth', token: 'second' }]);
+});
+
 test('a silent link is pinged, and replaced when nothing answers', async () => {
   const { link } = await connect({ heartbeat: 10, socketReply: 10 });
   const first = await link(0);

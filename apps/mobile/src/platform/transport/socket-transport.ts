@@ -20,6 +20,8 @@ export class SocketTransport implements ChatTransport {
   /** Each state waits for exactly one thing, so one timer serves them all. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
+  /** Whether the server has refused a token since it last accepted one. */
+  private wasRefused = false;
 
   constructor(apiAddress: string, owner: TransportOwner, timing: Timing) {
     this.url = apiAddress.replace(/^http/, 'ws') + SOCKET_PATH;
@@ -72,14 +74,18 @@ export class SocketTransport implements ChatTransport {
     if (this.state === 'connecting' && event.type !== 'ready') return;
     // Not on `ready`: a server that accepts and then drops each link must still be given room.
     if (event.type !== 'ready') this.failures = 0;
+    this.wasRefused = false;
     this.enter('up', this.timing.heartbeat, () => this.probe());
     this.owner.onEvent(event);
   }
 
   private renew(refused: string): void {
-    const isFirstFailure = this.failures === 0;
     this.owner.credentials.renew(refused).then(
-      () => isFirstFailure && this.probe(),
+      () => {
+        // A token expires during any long outage. Only a new one being refused too means a pause.
+        if (!this.wasRefused) this.probe();
+        this.wasRefused = true;
+      },
       // The next attempt is refused again, and so renews again.
       () => undefined,
     );

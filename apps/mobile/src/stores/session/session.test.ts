@@ -125,3 +125,13 @@ test('tokens that outlived a reinstall sign nobody in', async () => {
   await phone.launch();
   expect(phone.app.session.stage).toBe('signedOut');
 });
+
+test('a sign-out in a tab without the database is finished when the database next opens', async () => {
+  const { phone } = await withUnsentMessage();
+  await phone.app.stop();
+  const secondTab = await new Phone(server.url, phone).launch();
+  await secondTab.app.session.signOut();
+  expect(phone.shelves()).toContain('outbox');
+  await phone.launch();
+  expect(phone.shelves()).toEqual([]);
+});

@@ -96,6 +96,7 @@ export class Session {
     this.signUpAttempt = undefined;
     return this.inTurn(async () => {
       // Clears up after a sign-out that was cut short, or made in a tab without the database.
+      await this.finishErasing();
       await (await this.platform.openStore()).eraseAllButOutboxes();
       await this.vault.begin(signedIn);
       await this.followVault();
@@ -115,9 +116,18 @@ export class Session {
       const store = await this.platform.openStore();
       await (stored ? store.eraseAllButOutboxes() : store.eraseAccount(account.me.id));
     }
+    await this.finishErasing();
     // The iOS keychain outlives the app, so tokens alone do not make a sign-in.
     const me = await this.vault.me();
     if (stored?.tokens && stored.userId === me?.id) await this.open(me, stored.tokens.accessToken);
+  }
+
+  private async finishErasing(): Promise<void> {
+    const userId = await this.vault.toErase();
+    if (!userId) return;
+    const store = await this.platform.openStore();
+    await store.eraseAccount(userId);
+    if (store.isDurable) await this.vault.erased();
   }
 
   private async open(me: Me, accessToken: string): Promise<void> {

@@ -1,5 +1,5 @@
-import type { Tokens } from '@coursemate/contract';
-import { ApiError, type Client } from '@coursemate/contract/client';
+import { Tokens } from '@coursemate/contract';
+import { ApiError, unreachable, type Client } from '@coursemate/contract/client';
 import type { Credentials } from '../../platform/http';
 import type { Vault } from './vault';
 
@@ -39,6 +39,8 @@ export class TokenKeeper implements Credentials {
       if (error instanceof ApiError && error.code === 'not_signed_in') return null;
       throw error;
     });
+    // Whatever a Wi-Fi login page answers must not replace the real tokens.
+    if (tokens && !Tokens.safeParse(tokens).success) throw unreachable();
     await vault.replaceTokens(refreshToken, tokens);
     this.accessToken = (await this.storedTokens()).accessToken;
   }

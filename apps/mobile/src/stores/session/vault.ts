@@ -29,6 +29,7 @@ export class Vault {
   begin({ user, accessToken, refreshToken }: SignedIn): Promise<void> {
     return this.inTurn(async () => {
       await this.platform.preferences.set('me', JSON.stringify(user));
+      await this.erased();
       await this.writeSecret('signIn', { userId: user.id, tokens: { accessToken, refreshToken } });
     });
   }
@@ -54,11 +55,22 @@ export class Vault {
   /** Forgets the sign-in, keeping only what is needed to tell the server. */
   end(): Promise<void> {
     return this.inTurn(async () => {
-      const token = (await this.readSecret<StoredSignIn>('signIn'))?.tokens?.refreshToken;
+      const stored = await this.readSecret<StoredSignIn>('signIn');
+      const token = stored?.tokens?.refreshToken;
+      if (stored) await this.platform.preferences.set('toErase', stored.userId);
       if (token) await this.writeSecret('toRevoke', [...(await this.toRevoke()), token]);
       await this.writeSecret('signIn', undefined);
       await this.platform.preferences.set('me', null);
     });
+  }
+
+  /** The id of a student who has signed out, for as long as their records may remain. */
+  toErase(): Promise<string | null> {
+    return this.platform.preferences.get('toErase');
+  }
+
+  erased(): Promise<void> {
+    return this.platform.preferences.set('toErase', null);
   }
 
   async toRevoke(): Promise<string[]> {
