@@ -25,7 +25,7 @@ import { createKeys } from './platform/keys.ts';
 import { createMailer } from './platform/mail.ts';
 import { RateLimits } from './platform/rate-limits.ts';
 import { loadSecret } from './platform/secret.ts';
-import { createSampleCampus } from './workflows/sample-campus/index.ts';
+import { createSampleCampus, refuseSampleCampus } from './workflows/sample-campus/index.ts';
 
 const jobs = [...authJobs, ...emailCodeJobs, ...connectionJobs, forgetOldRequestKeys];
 
@@ -73,6 +73,7 @@ export async function startApp({ config, clock, logger, print }: Surroundings): 
   await context.jobs.open();
   await importInstitutions(context);
   if (config.sampleData) await createSampleCampus(context);
+  if (config.isProduction) await refuseSampleCampus(context);
 
   const chat = createChat(context);
   const http = await createHttpServer(context, {

@@ -40,7 +40,7 @@ async function expectOneLine(running, words) {
 }
 
 test('a first start prints a way into a living sample campus, which a second start leaves alone', async () => {
-  const { serve } = await installation();
+  const { serve, run } = await installation();
   const first = await serve();
   const ada = await first.signIn(printedSignIn(first));
   const feed = await ada.api.getNetworkFeed();
@@ -52,6 +52,9 @@ test('a first start prints a way into a living sample campus, which a second sta
   const second = await serve({ PORT: first.port });
   expect(printedSignIn(second)).toEqual(printedSignIn(first));
   expect(await ada.api.getNetworkFeed()).toEqual(feed);
+
+  await second.stop();
+  await expectOneLine(run({ NODE_ENV: 'production' }), /sample campus/);
 });
 
 test('a kill loses no sign-in, post or acknowledged message, and leaves no lock', async () => {

@@ -23,7 +23,11 @@ export type Reply<R extends Route> = R extends { reply: infer Schema } ? z.outpu
 
 export const REQUEST_KEY_HEADER = 'idempotency-key';
 
-export const Id = z.guid('That is not something we can find.').toLowerCase();
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const NO_SUCH_ID = '00000000-0000-0000-0000-000000000000';
+
+/** Ids are opaque, so text of any other shape is not a mistake: it names something missing. */
+export const Id = z.string().overwrite((id) => (UUID.test(id) ? id.toLowerCase() : NO_SUCH_ID));
 export const IdParams = z.object({ id: Id });
 
 export const Time = z.string().meta({ format: 'date-time' });

@@ -63,6 +63,12 @@ describe('over HTTP', () => {
     expect((await post('text=hi', { 'content-type': 'text/plain' })).status).toBe(415);
   });
 
+  test('an id of any shape in a body names something missing', async () => {
+    for (const userId of ['nobody', '\0']) {
+      expect(await statusOf(student.api.requestConnection({ body: { userId } }))).toBe(404);
+    }
+  });
+
   test('an overlong request key is refused', async () => {
     const reply = await post(JSON.stringify(valid), { 'idempotency-key': 'k'.repeat(201) });
     expect(reply.fields).toHaveProperty('idempotency-key');
@@ -72,10 +78,11 @@ describe('over HTTP', () => {
     ['/posts/%E0%A4%A', 400],
     ['/posts/%00', 404],
     [`/posts/${'x'.repeat(500)}`, 404],
+    [`/institutions?q=${'x'.repeat(20_000)}`, 400],
     ['/institutions?q=%00', 400],
     ['/institutions?q=a&q=b', 400],
     ['/nowhere', 404],
-  ])('GET %s is %d in the usual shape', async (path, status) => {
+  ])('address %# is refused in the usual shape', async (path, status) => {
     expect(await raw(path)).toMatchObject({
       status,
       code: expect.any(String),

@@ -36,7 +36,6 @@ async function guard(context: Context, route: Route, request: FastifyRequest): P
 }
 
 function readParts(route: Route, request: FastifyRequest) {
-  // Ids are opaque, so one of the wrong shape names something that does not exist.
   const params = route.params?.safeParse(request.params);
   if (params?.error) throw notFound('item');
   return {

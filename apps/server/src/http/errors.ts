@@ -1,7 +1,8 @@
+import type { Socket } from 'node:net';
 import { MAX_BODY_BYTES } from '@coursemate/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { isDatabaseUnavailable } from '../platform/database/errors.ts';
+import { errorCode, isDatabaseUnavailable } from '../platform/database/errors.ts';
 import { fieldProblem, Problem } from '../platform/problem.ts';
 
 const RefusedByFastify = z.object({
@@ -34,4 +35,15 @@ export function replyWithError(error: unknown, request: FastifyRequest, reply: F
   if (status >= 500) request.log.error({ err: error }, 'a request failed');
   if (body.retryAt) reply.header('retry-after', new Date(body.retryAt).toUTCString());
   void reply.status(status).send(body);
+}
+
+/** For requests too broken to reach a route, such as one with an overlong address. */
+export function refuseMalformedHttp(error: Error, socket: Socket): void {
+  // A timeout or a reset is not a refusal, and an app must not take it for one.
+  if (!socket.writable || !errorCode(error)?.startsWith('HPE_')) return void socket.destroy();
+  const body = JSON.stringify(
+    fieldProblem('url', 'That request is malformed, or its address or headers are too long.').body,
+  );
+  const headers = `content-type: application/json\r\ncontent-length: ${body.length}\r\nconnection: close`;
+  socket.end(`HTTP/1.1 400 Bad Request\r\n${headers}\r\n\r\n${body}`, () => socket.destroy());
 }

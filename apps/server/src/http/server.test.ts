@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get as httpGet } from 'node:http';
 import { BUNDLED_FLAGS, Me } from '@coursemate/contract';
 import Fastify from 'fastify';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -16,6 +18,12 @@ const get = (path, headers = {}) => fetch(server.url + path, { headers, redirect
 
 test('/config lays the settings over the bundled flags', async () => {
   expect(await server.api.getConfig()).toEqual({ ...BUNDLED_FLAGS, quiz_posts_enabled: false });
+});
+
+test('a request that offers HTTP/2 gets an ordinary reply', async () => {
+  const headers = { connection: 'Upgrade', upgrade: 'h2c' };
+  const [response] = await once(httpGet(`${server.url}/health`, { headers }), 'response');
+  expect(response.resume().statusCode).toBe(200);
 });
 
 test('/ leads to the app', async () => {

@@ -8,7 +8,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import type { Context } from '../platform/context.ts';
 import { notFound } from '../platform/problem.ts';
 import { bindRoutes } from './bind-routes.ts';
-import { replyWithError } from './errors.ts';
+import { refuseMalformedHttp, replyWithError } from './errors.ts';
 import type { Handlers } from './handlers.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -57,6 +57,11 @@ export async function createHttpServer(context: Context, handlers: Handlers) {
     routerOptions: { maxParamLength: maxHeaderSize },
     requestTimeout: 120_000,
     frameworkErrors: replyWithError,
+    clientErrorHandler: refuseMalformedHttp,
+    // Some clients offer HTTP/2 by the same header, and expect an ordinary reply if it is declined.
+    http: {
+      shouldUpgradeCallback: ({ headers }) => headers.upgrade?.toLowerCase() === 'websocket',
+    },
   });
   server.setErrorHandler(replyWithError);
   server.setNotFoundHandler(() => {

@@ -93,11 +93,12 @@ export class SocketServer {
   async #admit(socket: WebSocket, ip: string, firstFrame: string) {
     socket.pause();
     try {
+      await this.#context.limits.spend('requestsByNetwork', ip);
+      if (socket.readyState !== socket.OPEN) return undefined;
       const frame = ClientFrame.safeParse(parseJson(firstFrame)).data;
       const viewer = readAccessToken(this.#context, frame?.type === 'auth' ? frame.token : '');
       // Listed before the check, so that a sign-out in between cannot be missed.
       const student = this.#list(socket, new StudentSocket(socket, viewer));
-      await this.#context.limits.spend('requestsByNetwork', ip);
       await this.#context.limits.spend('requestsByAccount', viewer.id);
       await admit(this.#context, viewer, 'verified');
       student.isAdmitted = true;

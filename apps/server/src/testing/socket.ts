@@ -19,7 +19,8 @@ export class TestSocket {
   }
 
   private constructor(raw: WebSocket) {
-    this.raw = raw;
+    // A test may wait for hundreds of events at once.
+    this.raw = raw.setMaxListeners(0);
     this.closed = new Promise((resolve) => raw.on('close', resolve));
     // A broken link also closes, which is what tests look at.
     raw.on('error', () => {});

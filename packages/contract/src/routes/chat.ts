@@ -30,7 +30,7 @@ export type Conversation = z.infer<typeof Conversation>;
 export const MessageText = paragraphs('Your message', LIMITS.message);
 
 export const NewMessage = z.object({
-  clientId: z.guid('clientId must be a UUID.').toLowerCase(),
+  clientId: z.guid('clientId must be a UUID.'),
   text: MessageText,
 });
 export type NewMessage = z.infer<typeof NewMessage>;

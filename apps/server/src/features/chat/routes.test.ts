@@ -142,6 +142,15 @@ describe('sending', () => {
     expect(rows[0].commits).toBeLessThan(150);
   });
 
+  test('an ack names its clientId as it was sent, in either case', async () => {
+    const { ada, frame, history } = await pair();
+    const socket = await ada.socket();
+    const spellings = [crypto.randomUUID()].flatMap((id) => [id.toUpperCase(), id]);
+    for (const clientId of spellings) socket.send(frame('Hello', clientId));
+    for (const clientId of spellings) expect((await socket.next('ack')).clientId).toBe(clientId);
+    expect(await history(ada)).toHaveLength(1);
+  });
+
   test('a refused send spoils no other in its commit', async () => {
     const { ada, frame, history } = await pair();
     const socket = await ada.socket();

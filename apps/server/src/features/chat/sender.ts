@@ -12,7 +12,7 @@ interface Waiting extends PromiseWithResolvers<Message> {
   origin: StudentSocket | undefined;
 }
 
-const keyOf = ({ senderId, clientId }: Send) => senderId + clientId;
+const keyOf = ({ senderId, clientId }: Send) => senderId + clientId.toLowerCase();
 
 /**
  * The one way in for messages, by socket or by POST. One commit is in flight at a time, and sends
