@@ -71,9 +71,10 @@ export async function requireProfile(
   viewerId: string,
   userId: string,
 ): Promise<Profile> {
+  // The limit keeps this a lookup for each connection. A join would read every student.
   const connectionCount = sql<number>`(
-    select count(*) from ${connectionsOf(userId)} connection
-    join ${visibleUsers(viewerId)} other on other.id = connection.id
+    select count(*) from ${connectionsOf(userId)} connection,
+      lateral (select from ${visibleUsers(viewerId)} other where other.id = connection.id limit 1) seen
   )`;
   const row = await selectStudent(context, viewerId, userId)
     .selectAll('person')
