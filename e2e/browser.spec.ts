@@ -143,3 +143,28 @@ test('Back into a screen from before sign-in stays in the app', async ({ phone, 
   await expect(phone.page).toHaveURL(`${phone.origin}/app/`);
   await expect(phone.text('Your feed starts with your people')).toBeVisible();
 });
+
+test('a list that shrinks while its rows are being measured throws nothing', async ({
+  phone,
+  campus,
+}) => {
+  await phone.signIn(await campus.signUp());
+  await phone.field('Your name').fill('Bisi Ade');
+  // react-native-web measures on a timer of zero. Holding those widens the gap that a slow phone has.
+  const release = await phone.page.evaluateHandle(() => {
+    const original = setTimeout;
+    const held = [];
+    const holding = (work, delay) => (delay === 0 ? held.push(work) : original(work, delay));
+    Object.assign(window, { setTimeout: holding });
+    return () => held.map((work) => work()).length;
+  });
+  await phone.tap('Continue');
+  const schools = phone.button(/College|Polytechnic|University/);
+  // The sixth school keeps its cell as it becomes the only one.
+  const sixth = await schools.nth(5).locator('[dir]').first().innerText();
+  await phone.field('Search schools').fill(sixth);
+  await expect(schools).toContainText([sixth]);
+  await expect(schools).toHaveCount(1);
+
+  expect(await release.evaluate((run) => run())).toBeGreaterThan(5);
+});
