@@ -14,9 +14,9 @@ test('a tall post is cut between lines', () => {
   expect(fold('a\n'.repeat(500))).toBe('a\na\na\na\na\na\na…');
 });
 
-test('the opening is a shorter, well-formed start of the text', () => {
+test('the opening is a shorter, well-formed start of the text', async () => {
   const longText = fc.string({ unit: 'grapheme', minLength: 420, maxLength: 600 });
-  fc.assert(
+  await fc.assert(
     fc.property(longText, (text) => {
       const opening = fold(text).slice(0, -1);
       expect(text.startsWith(opening)).toBe(true);
