@@ -1,13 +1,25 @@
-import { isAxiosError, isCancel, type AxiosInstance } from 'axios';
+import {
+  isAxiosError,
+  isCancel,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type * as z from 'zod';
-import { ErrorBody } from './errors.ts';
+import { ERROR_CODE_HEADER, ErrorBody } from './errors.ts';
 import { REQUEST_KEY_HEADER, type Reply, type RequestPart, type Route } from './route.ts';
 import { routes, type RouteName, type Routes } from './routes/index.ts';
 
 interface CallOptions {
   requestKey?: string;
   signal?: AbortSignal;
+  /** For routes that carry bytes. */
+  transfer?: Pick<AxiosRequestConfig, 'data' | 'headers' | 'onUploadProgress' | 'timeout'>;
 }
+
+type Result<R extends Route> = R extends { transfer: 'tus' | 'file' }
+  ? AxiosResponse<unknown>
+  : Reply<R>;
 
 type Parts<R extends Route> = { [Part in RequestPart & keyof R]: z.input<R[Part]> };
 type OptionalParts<P> = { [Part in keyof P]: object extends P[Part] ? Part : never }[keyof P];
@@ -19,7 +31,7 @@ export type Call<R extends Route> = Omit<Parts<R>, OptionalParts<Parts<R>>> &
 export type Client = {
   [Name in RouteName]: (
     ...call: object extends Call<Routes[Name]> ? [Call<Routes[Name]>?] : [Call<Routes[Name]>]
-  ) => Promise<Reply<Routes[Name]>>;
+  ) => Promise<Result<Routes[Name]>>;
 };
 
 /** A call that failed. `status` is 0 when the API itself never answered. */
@@ -45,13 +57,18 @@ const unreachable = () =>
     message: 'We could not reach the server. Check your connection and try again.',
   });
 
+/** A reply to HEAD has no body, and one to a file's request is not read as JSON. */
+function bodilessError(response: AxiosResponse<unknown> | undefined): ErrorBody | undefined {
+  const code: unknown = response?.headers[ERROR_CODE_HEADER];
+  return typeof code === 'string' ? { code, message: 'That file is not available.' } : undefined;
+}
+
 function toApiError(error: unknown): unknown {
   if (isCancel(error) || !isAxiosError(error)) return error;
   // A proxy or a Wi-Fi login page can answer with any status, so only our own body counts.
-  const body = ErrorBody.safeParse(error.response?.data);
-  return error.response && body.success
-    ? new ApiError(error.response.status, body.data)
-    : unreachable();
+  const { response } = error;
+  const body = ErrorBody.safeParse(response?.data).data ?? bodilessError(response);
+  return response && body ? new ApiError(response.status, body) : unreachable();
 }
 
 interface AnyCall extends CallOptions {
@@ -61,7 +78,7 @@ interface AnyCall extends CallOptions {
 }
 
 async function send(http: AxiosInstance, route: Route, call: AnyCall = {}): Promise<unknown> {
-  const { data } = await http
+  const response = await http
     .request<unknown>({
       method: route.method,
       url: route.path.replace(/:(\w+)/g, (_, name: string) =>
@@ -69,12 +86,16 @@ async function send(http: AxiosInstance, route: Route, call: AnyCall = {}): Prom
       ),
       params: call.query,
       data: call.body,
-      headers: call.requestKey ? { [REQUEST_KEY_HEADER]: call.requestKey } : {},
       signal: call.signal,
+      responseType: route.transfer === 'file' ? 'arraybuffer' : undefined,
+      ...call.transfer,
+      headers: Object.assign({ [REQUEST_KEY_HEADER]: call.requestKey }, call.transfer?.headers),
     })
     .catch((error: unknown) => {
       throw toApiError(error);
     });
+  if (route.transfer && !route.reply) return response;
+  const { data } = response;
   if (typeof data === 'string' && data !== '') throw unreachable();
   return route.reply ? data : undefined;
 }

@@ -19,6 +19,9 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+/** Repeats `code`, for callers that get no body or do not read it. */
+export const ERROR_CODE_HEADER = 'error-code';
+
 export const ErrorBody = z.object({
   code: z.string(),
   message: z.string().describe('Fit to show a student'),

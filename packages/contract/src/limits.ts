@@ -6,6 +6,17 @@ export const LIMITS = {
   bio: { min: 0, max: 300 },
   password: { min: 8, max: 128 },
   post: { min: 1, max: 2000 },
+  postMedia: { min: 0, max: 4 },
+  altText: { min: 0, max: 300 },
+  comment: { min: 1, max: 1000 },
+  pollOption: { min: 1, max: 80 },
+  pollOptions: { min: 2, max: 6 },
+  pollDays: { min: 1, max: 7 },
+  quizQuestions: { min: 1, max: 10 },
+  quizPrompt: { min: 1, max: 500 },
+  quizOption: { min: 1, max: 200 },
+  quizOptions: { min: 2, max: 4 },
+  quizExplanation: { min: 0, max: 1000 },
   message: { min: 1, max: 4000 },
   search: { min: 0, max: 100 },
   interests: { min: 3, max: 10 },
@@ -17,7 +28,22 @@ export interface Range {
   max: number;
 }
 
-export const MAX_BODY_BYTES = 1024 * 1024;
+export const MB = 1024 * 1024;
+
+export const MEDIA = {
+  imageBytes: 10 * MB,
+  videoBytes: 100 * MB,
+  documentBytes: 25 * MB,
+  videoSeconds: 60,
+  /** Of a photo, or of all the frames of an animation together. */
+  imagePixels: 65_000_000,
+  /** Of one frame: a little over 4K. */
+  videoPixels: 9_000_000,
+  quotaBytes: 2000 * MB,
+  unverifiedQuotaBytes: 50 * MB,
+} as const;
+
+export const MAX_BODY_BYTES = MB;
 export const MAX_FRAME_BYTES = 256 * 1024;
 
 export const EMAIL_CODE = {
@@ -32,4 +58,10 @@ export const PASSWORD_RESET_MINUTES = 10;
 
 export const CONNECTION_REQUESTS = { maxWaiting: 30, lifeDays: 30 } as const;
 
-export const PAGE_SIZE = { posts: 20, people: 30, messages: 50, conversations: 100 } as const;
+export const PAGE_SIZE = {
+  posts: 20,
+  comments: 30,
+  people: 30,
+  messages: 50,
+  conversations: 100,
+} as const;

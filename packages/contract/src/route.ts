@@ -3,7 +3,7 @@ import * as z from 'zod';
 export type Access = 'public' | 'signedIn' | 'verified';
 
 export interface Route {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE' | 'HEAD' | 'OPTIONS';
   /** With `:name` for each of `params`. */
   path: string;
   summary: string;
@@ -15,6 +15,8 @@ export interface Route {
   reply?: z.ZodType;
   /** A retry with the same `Idempotency-Key` gets the first reply and changes nothing. */
   replayable?: true;
+  /** Bytes instead of JSON: a multipart request, an exchange of the tus protocol, or a file sent. */
+  transfer?: 'multipart' | 'tus' | 'file';
 }
 
 export type RequestPart = 'params' | 'query' | 'body';

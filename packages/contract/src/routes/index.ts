@@ -1,7 +1,9 @@
 import { authRoutes } from './auth.ts';
 import { catalogueRoutes } from './catalogue.ts';
 import { chatRoutes } from './chat.ts';
+import { commentRoutes } from './comments.ts';
 import { connectionRoutes } from './connections.ts';
+import { mediaRoutes } from './media.ts';
 import { postRoutes } from './posts.ts';
 import { profileRoutes } from './profiles.ts';
 import { systemRoutes } from './system.ts';
@@ -14,7 +16,9 @@ export const routes = {
   ...profileRoutes,
   ...verificationRoutes,
   ...connectionRoutes,
+  ...mediaRoutes,
   ...postRoutes,
+  ...commentRoutes,
   ...chatRoutes,
 };
 export type Routes = typeof routes;

@@ -1,14 +1,42 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.ts';
-import { IdParams, pageOf, PageQuery, Time, type Route } from '../route.ts';
-import { paragraphs } from '../text.ts';
+import { Audience, NewPost, PostType } from '../new-post.ts';
+import { boundedArray, Id, IdParams, pageOf, PageQuery, Time, type Route } from '../route.ts';
+import { MediaItem } from './media.ts';
 import { Person } from './profiles.ts';
 
-export const Audience = z.enum(['network', 'public'], 'Choose who can see this.');
-export type Audience = z.infer<typeof Audience>;
+/** Tallies are there only for the author, for those who voted, and after closing. */
+export const Poll = z.object({
+  options: z.array(
+    z.object({
+      id: z.string(),
+      label: z.string(),
+      votes: z.number().optional(),
+      percent: z.number().optional(),
+    }),
+  ),
+  closesAt: Time,
+  isClosed: z.boolean(),
+  myOptionId: z.string().optional(),
+});
+export type Poll = z.infer<typeof Poll>;
 
-export const PostType = z.enum(['text'], 'Choose a kind of post.');
-export type PostType = z.infer<typeof PostType>;
+export const QuizResult = z.object({
+  score: z.number(),
+  total: z.number(),
+  answers: z.array(z.number()),
+  questions: z.array(z.object({ correctIndex: z.number(), explanation: z.string().nullable() })),
+});
+export type QuizResult = z.infer<typeof QuizResult>;
+
+export const Quiz = z.object({
+  questions: z.array(z.object({ prompt: z.string(), options: z.array(z.string()) })),
+  result: QuizResult.optional().describe('Only after my attempt'),
+});
+export type Quiz = z.infer<typeof Quiz>;
+
+export const Likes = z.object({ liked: z.boolean(), likeCount: z.number() });
+export type Likes = z.infer<typeof Likes>;
 
 export const Post = z.object({
   id: z.string(),
@@ -16,19 +44,16 @@ export const Post = z.object({
   type: PostType,
   text: z.string(),
   audience: Audience,
-  media: z.array(z.never()),
-  likeCount: z.number(),
-  commentCount: z.number(),
+  media: z.array(MediaItem),
+  poll: Poll.optional(),
+  quiz: Quiz.optional(),
+  ...Likes.shape,
+  commentCount: z.number().describe('The comments that I can see'),
   createdAt: Time,
 });
 export type Post = z.infer<typeof Post>;
 
-export const NewPost = z.object({
-  type: PostType,
-  text: paragraphs('Your post', LIMITS.post),
-  audience: Audience,
-});
-export type NewPost = z.infer<typeof NewPost>;
+export const EVERY_ANSWER_NEEDED = 'Choose one answer for every question.';
 
 export const postRoutes = {
   createPost: {
@@ -48,6 +73,55 @@ export const postRoutes = {
     params: IdParams,
     reply: Post,
   },
+  deletePost: {
+    method: 'DELETE',
+    path: '/posts/:id',
+    summary: 'Delete my post, with its files and comments',
+    access: 'verified',
+    params: IdParams,
+  },
+  likePost: {
+    method: 'PUT',
+    path: '/posts/:id/like',
+    summary: 'Like a post',
+    access: 'verified',
+    params: IdParams,
+    reply: Likes,
+  },
+  unlikePost: {
+    method: 'DELETE',
+    path: '/posts/:id/like',
+    summary: 'Take back my like',
+    access: 'verified',
+    params: IdParams,
+    reply: Likes,
+  },
+  vote: {
+    method: 'POST',
+    path: '/posts/:id/votes',
+    summary: 'Cast my one vote in an open poll',
+    access: 'verified',
+    params: IdParams,
+    body: z.object({ optionId: Id }),
+    reply: Post,
+    replayable: true,
+  },
+  attemptQuiz: {
+    method: 'POST',
+    path: '/posts/:id/attempts',
+    summary: 'Make my one attempt at a quiz, and learn its answers',
+    access: 'verified',
+    params: IdParams,
+    body: z.object({
+      answers: boundedArray(
+        z.array(z.int(EVERY_ANSWER_NEEDED)),
+        LIMITS.quizQuestions.max,
+        EVERY_ANSWER_NEEDED,
+      ),
+    }),
+    reply: QuizResult,
+    replayable: true,
+  },
   listUserPosts: {
     method: 'GET',
     path: '/users/:id/posts',
@@ -61,6 +135,14 @@ export const postRoutes = {
     method: 'GET',
     path: '/feed/network',
     summary: "My posts and my connections' posts, newest first",
+    access: 'verified',
+    query: PageQuery,
+    reply: pageOf(Post),
+  },
+  getTrendingFeed: {
+    method: 'GET',
+    path: '/feed/trending',
+    summary: "The week's public posts by trend score. A cursor keeps its ranking for two hours",
     access: 'verified',
     query: PageQuery,
     reply: pageOf(Post),

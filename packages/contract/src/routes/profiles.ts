@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { Level } from '../levels.ts';
 import { LIMITS, type Range } from '../limits.ts';
-import { boundedArray, IdParams, pageOf, PageQuery, Time, type Route } from '../route.ts';
+import { boundedArray, Id, IdParams, pageOf, PageQuery, Time, type Route } from '../route.ts';
 import { line, paragraphs } from '../text.ts';
 import { Institution, SearchText } from './catalogue.ts';
 
@@ -28,6 +28,7 @@ export const Me = z.object({
   schoolEmail: z.string().nullable(),
   ageBand: AgeBand,
   displayName: z.string().nullable(),
+  photoUrl: z.string().nullable(),
   institutionId: z.string().nullable(),
   institution: Institution.nullable(),
   faculty: z.string().nullable(),
@@ -47,6 +48,7 @@ export type Me = z.infer<typeof Me>;
 export const Person = z.object({
   id: z.string(),
   displayName: z.string(),
+  photoUrl: z.string().optional(),
   school: z.string().describe('The acronym, or the name where there is none'),
   courseName: z.string(),
   level: Level,
@@ -98,6 +100,11 @@ export const ProfileFields = z.object({
 });
 export type ProfileFields = z.infer<typeof ProfileFields>;
 
+export const ProfileChanges = ProfileFields.extend({
+  photoId: Id.nullable().describe('An upload of mine with the purpose avatar, or null for none'),
+}).partial();
+export type ProfileChanges = z.infer<typeof ProfileChanges>;
+
 export const profileRoutes = {
   getMe: {
     method: 'GET',
@@ -111,7 +118,7 @@ export const profileRoutes = {
     path: '/me',
     summary: 'Change any fields of my profile',
     access: 'signedIn',
-    body: ProfileFields.partial(),
+    body: ProfileChanges,
     reply: Me,
   },
   getProfile: {

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import { LIMITS, type Range } from './limits.ts';
+import { boundedArray, Id } from './route.ts';
+import { isBlank, line, paragraphs } from './text.ts';
+
+export const Audience = z.enum(['network', 'public'], 'Choose who can see this.');
+export type Audience = z.infer<typeof Audience>;
+
+export const PostType = z.enum(['text', 'media', 'poll', 'quiz'], 'Choose a kind of post.');
+export type PostType = z.infer<typeof PostType>;
+
+function listOf<Item extends z.ZodType>(item: Item, { min, max }: Range, error: string) {
+  return boundedArray(z.array(item, error).min(min, error).max(max, error), max, error);
+}
+
+function optionList(length: Range, count: Range, comparable: (option: string) => string) {
+  const error = `Give ${count.min} to ${count.max} options.`;
+  return listOf(line('An option', length), count, error).superRefine((options, context) => {
+    const seen = options.map(comparable);
+    const repeat = seen.findIndex((option, index) => seen.indexOf(option) < index);
+    if (repeat >= 0) {
+      context.addIssue({ code: 'custom', path: [repeat], message: 'Two options are the same.' });
+    }
+  });
+}
+
+const BAD_DURATION = `A poll lasts ${LIMITS.pollDays.min} to ${LIMITS.pollDays.max} days.`;
+export const NewPoll = z.object({
+  options: optionList(LIMITS.pollOption, LIMITS.pollOptions, (option) => option.toLowerCase()),
+  durationDays: z
+    .int(BAD_DURATION)
+    .min(LIMITS.pollDays.min, BAD_DURATION)
+    .max(LIMITS.pollDays.max, BAD_DURATION),
+});
+export type NewPoll = z.infer<typeof NewPoll>;
+
+const NO_ANSWER = 'Mark the correct answer.';
+export const NewQuestion = z
+  .object({
+    prompt: paragraphs('The question', LIMITS.quizPrompt),
+    // Case can be the whole question: Co is cobalt and CO is carbon monoxide.
+    options: optionList(LIMITS.quizOption, LIMITS.quizOptions, (option) => option),
+    correctIndex: z.int(NO_ANSWER).min(0, NO_ANSWER),
+    explanation: paragraphs('The explanation', LIMITS.quizExplanation).optional(),
+  })
+  .refine(({ options, correctIndex }) => correctIndex < options.length, {
+    path: ['correctIndex'],
+    error: NO_ANSWER,
+  });
+export type NewQuestion = z.infer<typeof NewQuestion>;
+
+const { quizQuestions, postMedia } = LIMITS;
+export const NewQuiz = z.object({
+  questions: listOf(
+    NewQuestion,
+    quizQuestions,
+    `A quiz has ${quizQuestions.min} to ${quizQuestions.max} questions.`,
+  ),
+});
+export type NewQuiz = z.infer<typeof NewQuiz>;
+
+export const TOO_MUCH_MEDIA = `A post holds up to ${postMedia.max} photos, or one video.`;
+export const AltText = line('The description', LIMITS.altText);
+
+export const NewPost = z
+  .object({
+    type: PostType,
+    text: paragraphs('Your post', { ...LIMITS.post, min: 0 }).default(''),
+    audience: Audience,
+    mediaIds: listOf(Id, postMedia, TOO_MUCH_MEDIA).optional(),
+    altTexts: listOf(AltText, postMedia, TOO_MUCH_MEDIA)
+      .optional()
+      .describe('In the order of mediaIds'),
+    poll: NewPoll.optional(),
+    quiz: NewQuiz.optional(),
+  })
+  .superRefine(({ type, text, mediaIds = [], poll, quiz }, context) => {
+    const refuse = (field: string, message: string) =>
+      context.addIssue({ code: 'custom', path: [field], message });
+
+    if (type === 'text' && isBlank(text)) refuse('text', 'Your post cannot be empty.');
+    if (type === 'poll' && isBlank(text)) refuse('text', 'Ask a question for your poll.');
+    if (new Set(mediaIds).size < mediaIds.length) refuse('mediaIds', 'A photo is in there twice.');
+
+    const parts = [
+      ['media', 'mediaIds', mediaIds.length > 0, 'Add a photo or a video.'],
+      ['poll', 'poll', poll !== undefined, 'Add the options for your poll.'],
+      ['quiz', 'quiz', quiz !== undefined, 'Add the questions for your quiz.'],
+    ] as const;
+    for (const [owner, field, isGiven, missing] of parts) {
+      if (type === owner && !isGiven) refuse(field, missing);
+      if (type !== owner && isGiven) refuse(field, `Only a ${owner} post takes ${field}.`);
+    }
+  });
+export type NewPost = z.infer<typeof NewPost>;
