@@ -3,9 +3,11 @@ import type { Logger } from 'pino';
 import { authHandlers, authJobs } from './features/auth/index.ts';
 import { catalogueHandlers, importInstitutions } from './features/catalogue/index.ts';
 import { createChat } from './features/chat/index.ts';
+import { commentHandlers } from './features/comments/index.ts';
 import { connectionHandlers, connectionJobs } from './features/connections/index.ts';
 import { emailCodeJobs } from './features/email-codes/index.ts';
-import { feedHandlers } from './features/feed/index.ts';
+import { createFeeds, feedJobs } from './features/feed/index.ts';
+import { createMediaHandlers, mediaJobs } from './features/media/index.ts';
 import { postHandlers } from './features/posts/index.ts';
 import { profileHandlers } from './features/profiles/index.ts';
 import { systemHandlers } from './features/system/index.ts';
@@ -20,14 +22,23 @@ import type { Config } from './platform/config.ts';
 import type { Context } from './platform/context.ts';
 import { migrate } from './platform/database/migrate.ts';
 import { openDatabase } from './platform/database/open.ts';
+import { findFfmpeg } from './platform/ffmpeg.ts';
 import { JobQueue } from './platform/job-queue.ts';
 import { createKeys } from './platform/keys.ts';
 import { createMailer } from './platform/mail.ts';
 import { RateLimits } from './platform/rate-limits.ts';
 import { loadSecret } from './platform/secret.ts';
+import { DiskStorage } from './platform/storage.ts';
 import { createSampleCampus } from './workflows/sample-campus/index.ts';
 
-const jobs = [...authJobs, ...emailCodeJobs, ...connectionJobs, forgetOldRequestKeys];
+const jobs = [
+  ...authJobs,
+  ...emailCodeJobs,
+  ...connectionJobs,
+  ...mediaJobs,
+  ...feedJobs,
+  forgetOldRequestKeys,
+];
 
 export interface Surroundings {
   config: Config;
@@ -49,6 +60,7 @@ export interface App {
 export async function startApp({ config, clock, logger, print }: Surroundings): Promise<App> {
   await using opened = new AsyncDisposableStack();
 
+  const ffmpeg = await findFfmpeg(config);
   const secret = config.serverSecret ?? (await loadSecret(config.dataDir));
   const database = await openDatabase({ url: config.databaseUrl, dataDir: config.dataDir, logger });
   opened.defer(() => database.close());
@@ -66,6 +78,8 @@ export async function startApp({ config, clock, logger, print }: Surroundings): 
     bus: new Bus(),
     jobs: new JobQueue(database, jobs, logger),
     mailer: createMailer(config, logger, print),
+    storage: new DiskStorage(config.dataDir),
+    ffmpeg,
     publicUrl: () => config.publicUrl ?? `http://${linkHost}:${port}`,
     afterCommit: (action) => action(),
   };
@@ -83,7 +97,9 @@ export async function startApp({ config, clock, logger, print }: Surroundings): 
     ...verificationHandlers,
     ...connectionHandlers,
     ...postHandlers,
-    ...feedHandlers,
+    ...commentHandlers,
+    ...createMediaHandlers(context),
+    ...createFeeds(context),
     ...chat.handlers,
   });
   opened.defer(() => http.close());

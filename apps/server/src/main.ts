@@ -28,6 +28,8 @@ async function start(lanAddress: string | undefined): Promise<void> {
   const lines = [
     `${PRODUCT_NAME} is running at ${app.context.publicUrl()}${APP_PATH}/`,
     sample && `Sample campus: sign in as ${sample.email} with the password ${sample.password}`,
+    !app.context.ffmpeg &&
+      'ffmpeg was not found, so videos get no poster and are served at full size',
     !config.smtpUrl && `Mail is printed here and saved in ${config.dataDir}/mail`,
   ];
   print(`\n${lines.filter(Boolean).join('\n')}\n`);

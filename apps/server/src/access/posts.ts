@@ -2,17 +2,15 @@ import { sql } from 'kysely';
 import type { Row } from '../platform/database/tables.ts';
 import { areConnected } from './connections.ts';
 import { passesModeration } from './moderation.ts';
-import { visibleUsers, type VisibleUser } from './users.ts';
+import { AUTHOR_BYLINE, visibleUsers, type Byline } from './users.ts';
 import type { UserRef } from './viewer.ts';
 
-export type VisiblePost = Row<'posts'> &
-  Pick<VisibleUser, 'display_name' | 'school' | 'course_name' | 'level' | 'is_sample'>;
+export type VisiblePost = Row<'posts'> & Byline;
 
 /** Each post that the viewer may see, with its author's byline. */
 export function visiblePosts(viewer: UserRef) {
   return sql<VisiblePost>`(
-    select p.*, author.display_name, author.school, author.course_name, author.level,
-      author.is_sample
+    select p.*, ${AUTHOR_BYLINE}
     from posts p
     join ${visibleUsers(viewer)} author on author.id = p.author_id
     where ${passesModeration('p', 'author_id', viewer)} and (
@@ -20,5 +18,15 @@ export function visiblePosts(viewer: UserRef) {
       or p.author_id = ${viewer}
       or ${areConnected(viewer, sql.ref('p.author_id'))}
     )
+  )`;
+}
+
+export function visibleComments(viewer: UserRef) {
+  return sql<Row<'comments'> & Byline>`(
+    select c.*, ${AUTHOR_BYLINE}
+    from comments c
+    join ${visiblePosts(viewer)} parent on parent.id = c.post_id
+    join ${visibleUsers(viewer)} author on author.id = c.author_id
+    where ${passesModeration('c', 'author_id', viewer)}
   )`;
 }

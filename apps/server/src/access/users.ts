@@ -15,6 +15,14 @@ export type VisibleUser = Omit<Row<'users'>, ProfileColumn> & {
   [Column in ProfileColumn]: NonNullable<Row<'users'>[Column]>;
 } & { school: string; institution_name: string };
 
+/** What is shown of a student beside something that they wrote. */
+export type Byline = Pick<
+  VisibleUser,
+  'display_name' | 'photo_id' | 'school' | 'course_name' | 'level' | 'is_sample'
+>;
+export const AUTHOR_BYLINE = sql`author.display_name, author.photo_id, author.school,
+  author.course_name, author.level, author.is_sample`;
+
 /** Written as a list, which PostgreSQL reads once for a query instead of probing for each row. */
 export function noBlockBetween(viewer: UserRef, other: UserRef) {
   return sql<boolean>`(${other} in (

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../testing/index.ts';
+import { photo, refusal, startTestServer, upload } from '../testing/index.ts';
 import { ROUTE_ENTRIES, sampleCalls } from '../testing/sample-calls.ts';
 
 const server = await startTestServer();
@@ -7,7 +7,7 @@ afterAll(() => server.stop());
 const { db } = server;
 const now = server.clock.now();
 
-/** Each read that only verified students may make, and the marks that it shows when all is well. */
+/** Each read of what other students made, and the marks that it shows when all is well. */
 const SHOWS = {
   getProfile: ['name'],
   search: ['name'],
@@ -15,6 +15,10 @@ const SHOWS = {
   getPost: ['name', 'networkPost'],
   listUserPosts: ['name', 'networkPost', 'publicPost'],
   getNetworkFeed: ['name', 'networkPost', 'publicPost'],
+  getTrendingFeed: ['name', 'publicPost'],
+  listComments: ['name', 'comment'],
+  getMediaFile: ['photo'],
+  getMediaRendition: ['avatar'],
   listConversations: ['name', 'message'],
   getConversation: ['name', 'message'],
   listMessages: ['message'],
@@ -24,7 +28,7 @@ const SHOWS = {
 async function plant() {
   const mark = (kind) => `marked ${kind} ${crypto.randomUUID().slice(0, 8)}`;
   const marks = Object.fromEntries(
-    ['name', 'networkPost', 'publicPost', 'message'].map((kind) => [kind, mark(kind)]),
+    ['name', 'networkPost', 'publicPost', 'comment', 'message'].map((kind) => [kind, mark(kind)]),
   );
   const viewer = await server.student();
   const author = await server.student(
@@ -32,10 +36,24 @@ async function plant() {
     { ageBand: '16-17', guardianConsent: true },
   );
   await server.connect(viewer, author);
-  const post = (text, audience) =>
-    author.api.createPost({ body: { type: 'text', text, audience } });
-  const { id: postId } = await post(marks.networkPost, 'network');
-  await post(marks.publicPost, 'public');
+  const { id: mediaId } = await upload(author, await photo());
+  const { id: photoId } = await upload(author, await photo(), { purpose: 'avatar' });
+  await author.api.updateMe({ body: { photoId } });
+  const post = (body) => author.api.createPost({ body });
+  const { id: postId } = await post({
+    type: 'media',
+    text: marks.networkPost,
+    audience: 'network',
+    mediaIds: [mediaId],
+  });
+  await post({ type: 'text', text: marks.publicPost, audience: 'public' });
+  const mine = {
+    id: (await viewer.api.createPost({ body: { type: 'text', text: 'Mine', audience: 'public' } }))
+      .id,
+  };
+  await author.api.addComment({ params: mine, body: { text: marks.comment } });
+  // Trending is ranked again.
+  server.clock.advance(2000);
   const { id: conversationId } = await author.api.openConversation({ body: { userId: viewer.id } });
   const say = (text) =>
     author.api.sendMessage({
@@ -43,13 +61,22 @@ async function plant() {
       body: { clientId: crypto.randomUUID(), text },
     });
   await say(marks.message);
-  const calls = sampleCalls({ userId: author.id, postId, conversationId });
+  const calls = sampleCalls({ userId: author.id, postId, conversationId, mediaId });
+  const reads = {
+    ...calls,
+    listComments: { params: mine },
+    getMediaRendition: { params: { id: photoId, rendition: 'preview' } },
+  };
+  Object.assign(marks, { photo: 'image/jpeg', avatar: 'image/webp' });
 
   const read = (name) =>
-    viewer.api[name](calls[name]).then(JSON.stringify, (error) => {
-      expect(error.status, name).toBe(404);
-      return error.message;
-    });
+    viewer.api[name](reads[name]).then(
+      (reply) => reply.headers?.['content-type'] ?? JSON.stringify(reply),
+      (error) => {
+        expect(error.status, name).toBe(404);
+        return error.message;
+      },
+    );
   async function sweep() {
     const seen = {};
     for (const name of Object.keys(SHOWS)) {
@@ -58,8 +85,12 @@ async function plant() {
     }
     return seen;
   }
-  return { viewer, author, say, read, sweep };
+  return { viewer, author, calls, mine, say, read, sweep };
 }
+
+const ACTS_ON_A_POST = ROUTE_ENTRIES.filter(([, { path }]) => path.startsWith('/posts/:id')).map(
+  ([name]) => name,
+);
 
 const block = (blocker, blocked) =>
   db
@@ -73,8 +104,8 @@ const moderate =
   ({ author }) =>
     db.updateTable(table).set({ moderation }).where(column, '=', author.id).execute();
 
-const POSTS = ['networkPost', 'publicPost'];
-const PERSON = ['name', ...POSTS];
+const POSTS = ['networkPost', 'photo', 'publicPost'];
+const PERSON = ['name', 'avatar', 'comment', ...POSTS];
 
 /** [cause, how it is applied, the marks that it hides, whether new messages still arrive] */
 const CAUSES = [
@@ -106,18 +137,20 @@ const CAUSES = [
   [
     'disconnecting',
     ({ viewer, author }) => viewer.api.removeConnection({ params: { userId: author.id } }),
-    ['networkPost'],
+    ['networkPost', 'photo'],
     false,
   ],
   ['hiding posts', moderate('posts', 'author_id', 'hidden'), POSTS, true],
   ['removing posts', moderate('posts', 'author_id', 'removed'), POSTS, true],
+  ['hiding comments', moderate('comments', 'author_id', 'hidden'), ['comment'], true],
+  ['removing comments', moderate('comments', 'author_id', 'removed'), ['comment'], true],
   ['hiding messages', moderate('messages', 'sender_id', 'hidden'), ['message'], true],
   ['removing messages', moderate('messages', 'sender_id', 'removed'), ['message'], true],
 ];
 
 test('the sweep covers every social read', () => {
   const reads = ROUTE_ENTRIES.filter(
-    ([, route]) => route.method === 'GET' && route.access === 'verified',
+    ([, route]) => route.method === 'GET' && (route.access === 'verified' || route.transfer),
   );
   expect(Object.keys(SHOWS).toSorted()).toEqual(reads.map(([name]) => name).toSorted());
 });
@@ -137,6 +170,16 @@ test.each(CAUSES)(
     const { items } = await planted.viewer.api.listConversations();
     expect(items[0]?.unreadCount ?? 0).toBe(hidden.includes('message') ? 0 : 1);
 
+    const { api } = planted.viewer;
+    expect((await api.getPost({ params: planted.mine })).commentCount).toBe(
+      hidden.includes('comment') ? 0 : 1,
+    );
+    for (const name of hidden.includes('networkPost') ? ACTS_ON_A_POST : []) {
+      expect(await refusal(api[name](planted.calls[name])), name).toMatchObject({
+        message: 'We could not find that post.',
+      });
+    }
+
     await planted.say('Afterwards').catch(() => {});
     await socket.settle();
     expect(socket.all('message')).toHaveLength(stillDelivers ? 1 : 0);
@@ -154,7 +197,8 @@ test("no read gives away another student's address or age", async () => {
 
 test('an author still sees their own hidden post, but not a removed one', async () => {
   const planted = await plant();
-  const count = async () => (await planted.author.api.getNetworkFeed()).items.length;
+  const count = async () =>
+    (await planted.author.api.listUserPosts({ params: { id: planted.author.id } })).items.length;
   await moderate('posts', 'author_id', 'hidden')(planted);
   expect(await count()).toBe(2);
   await moderate('posts', 'author_id', 'removed')(planted);

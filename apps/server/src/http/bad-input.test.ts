@@ -11,7 +11,9 @@ await server.connect(student, friend);
 const conversation = await student.api.openConversation({ body: { userId: friend.id } });
 const subjects = {
   userId: friend.id,
-  postId: crypto.randomUUID(),
+  postId: (await student.api.createPost({ body: { type: 'text', text: 'Hi', audience: 'public' } }))
+    .id,
+  mediaId: crypto.randomUUID(),
   conversationId: conversation.id,
 };
 
@@ -36,7 +38,7 @@ describe('over HTTP', () => {
     ['deep nesting', '['.repeat(200_000) + ']'.repeat(200_000), 400, 'body'],
     ['a __proto__ key', '{"__proto__": {"type": "text"}}', 400, 'body'],
     ['bytes that are not UTF-8', Buffer.from([0x7b, 0xff, 0xfe, 0x7d]), 400, 'body'],
-    ['no body', undefined, 400, 'text'],
+    ['no body', undefined, 400, 'type'],
     ['a wrong type', JSON.stringify({ ...valid, text: 7 }), 400, 'text'],
     ['a NUL', JSON.stringify({ ...valid, text: 'a\0' }), 400, 'text'],
     [

@@ -1,10 +1,11 @@
 import { REQUEST_KEY_HEADER, routes, type Route } from '@coursemate/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import multipart from '@fastify/multipart';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../platform/context.ts';
 import { notFound } from '../platform/problem.ts';
-import { admit, readAccessToken, type Viewer } from './gate.ts';
-import type { Handlers } from './handlers.ts';
+import { admit, readAccessToken, readMediaPass, type Viewer } from './gate.ts';
+import type { Handlers, Http } from './handlers.ts';
 import { replayOrRun } from './replay.ts';
 import { validate } from './validation.ts';
 
@@ -29,7 +30,11 @@ function compileReply(route: Route): Route {
 /** Runs before the body is read, so that a stranger costs as little as possible. */
 async function guard(context: Context, route: Route, request: FastifyRequest): Promise<void> {
   if (route.access === 'public') return context.limits.spend('requestsByNetwork', request.ip);
-  const viewer = readAccessToken(context, request.headers.authorization?.replace(/^Bearer /i, ''));
+  const token = request.headers.authorization?.replace(/^Bearer /i, '');
+  const viewer =
+    route.transfer === 'file'
+      ? readMediaPass(context, token, request.headers.cookie)
+      : readAccessToken(context, token);
   request.viewer = viewer;
   await context.limits.spend('requestsByAccount', viewer.id);
   await admit(context, viewer, route.access);
@@ -46,13 +51,14 @@ function readParts(route: Route, request: FastifyRequest) {
   };
 }
 
-function answer(context: Context, route: Route, handler: AnyHandler, request: FastifyRequest) {
+function answer(context: Context, route: Route, handler: AnyHandler, http: Http) {
+  const { request } = http;
   const { viewer, ip } = request;
   const parts = readParts(route, request);
   const requestKey = validate(RequestKey, request.headers[REQUEST_KEY_HEADER], REQUEST_KEY_HEADER);
 
   const run = async (scope: Context) => {
-    const result = await handler(scope, { ...parts, viewer, ip, requestKey } as never);
+    const result = await handler(scope, { ...parts, viewer, ip, requestKey, http } as never);
     // Parsing drops every field that the contract does not declare.
     return route.reply && JSON.stringify(route.reply.parse(result));
   };
@@ -61,9 +67,27 @@ function answer(context: Context, route: Route, handler: AnyHandler, request: Fa
   return replayOrRun(context, claim, run);
 }
 
+function toFastifyRoute(context: Context, route: Route, handler: AnyHandler): RouteOptions {
+  return {
+    method: route.method,
+    url: route.path,
+    config: { declared: true },
+    // Compressing a file would break its ranges.
+    ...(route.transfer && { compress: false }),
+    onRequest: (request) => guard(context, route, request),
+    async handler(request, reply) {
+      const json = await answer(context, route, handler, { request, reply });
+      if (json === undefined) return route.transfer ? reply : reply.status(204).send();
+      // Encoded here, or the ETag, the length and the socket would each do it again.
+      return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
+    },
+  };
+}
+
 /** Serves each route of the contract. Throws unless routes and handlers match one to one. */
 export function bindRoutes(api: FastifyInstance, context: Context, handlers: Handlers): void {
   const unbound = new Map<string, AnyHandler>(Object.entries(handlers));
+  const transfers: RouteOptions[] = [];
   api.decorateRequest('viewer');
 
   for (const [name, declared] of Object.entries<Route>(routes)) {
@@ -71,18 +95,17 @@ export function bindRoutes(api: FastifyInstance, context: Context, handlers: Han
     const handler = unbound.get(name);
     if (!handler) throw new Error(`The route ${name} has no handler.`);
     unbound.delete(name);
-    api.route({
-      method: route.method,
-      url: route.path,
-      config: { declared: true },
-      onRequest: (request) => guard(context, route, request),
-      async handler(request, reply) {
-        const json = await answer(context, route, handler, request);
-        if (json === undefined) return reply.status(204).send();
-        // Encoded here, or the ETag, the length and the socket would each do it again.
-        return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
-      },
-    });
+    const options = toFastifyRoute(context, route, handler);
+    if (route.transfer) transfers.push(options);
+    else api.route(options);
   }
   if (unbound.size > 0) throw new Error(`No route is declared for ${[...unbound.keys()].join()}.`);
+
+  // These handlers stream their own bodies.
+  void api.register(async (bytes) => {
+    bytes.removeAllContentTypeParsers();
+    bytes.addContentTypeParser('*', (_request, _body, done) => done(null));
+    await bytes.register(multipart);
+    for (const options of transfers) bytes.route(options);
+  });
 }

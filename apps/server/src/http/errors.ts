@@ -1,4 +1,4 @@
-import { MAX_BODY_BYTES } from '@coursemate/contract';
+import { ERROR_CODE_HEADER, MAX_BODY_BYTES, MB } from '@coursemate/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { isDatabaseUnavailable } from '../platform/database/errors.ts';
@@ -18,7 +18,7 @@ function toProblem(error: unknown): Problem {
   if (!refusal) return new Problem('server_error', 'Something went wrong on our side. Try again.');
 
   if (refusal.statusCode === 413) {
-    const most = `${MAX_BODY_BYTES / 2 ** 20} MB`;
+    const most = `${MAX_BODY_BYTES / MB} MB`;
     return fieldProblem('body', `That is too large. A request can be ${most}.`, 'too_large');
   }
   if (refusal.statusCode === 415) {
@@ -33,5 +33,5 @@ export function replyWithError(error: unknown, request: FastifyRequest, reply: F
   const { status, body } = toProblem(error);
   if (status >= 500) request.log.error({ err: error }, 'a request failed');
   if (body.retryAt) reply.header('retry-after', new Date(body.retryAt).toUTCString());
-  void reply.status(status).send(body);
+  void reply.status(status).header(ERROR_CODE_HEADER, body.code).send(body);
 }

@@ -11,6 +11,7 @@ const OPEN_TO_ANYONE = [
   'getConfig',
   'getOpenApi',
   'searchInstitutions',
+  'describeUploads',
   'signUp',
   'signIn',
   'refresh',
@@ -22,6 +23,15 @@ const OPEN_BEFORE_VERIFICATION = [
   'getMe',
   'updateMe',
   'getTags',
+  'uploadMedia',
+  'startUpload',
+  'getUploadOffset',
+  'appendToUpload',
+  'cancelUpload',
+  'finishUpload',
+  'getMediaPass',
+  'getMediaFile',
+  'getMediaRendition',
   'listProgrammes',
   'changePassword',
   'sendSignInEmailCode',
@@ -47,7 +57,7 @@ async function gateVerdict(api, name) {
     (thrown) => thrown,
   );
   expect(error?.status ?? 200).toSatisfy((status) => status >= 200 && status < 500);
-  const isFromGate = error?.status === 403 || error?.message === 'Please sign in again.';
+  const isFromGate = error?.status === 403 || error?.code === 'not_signed_in';
   return isFromGate ? error.status : 'admitted';
 }
 

@@ -1,4 +1,5 @@
 import type { Access } from '@coursemate/contract';
+import { parseCookie } from 'cookie';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { sharedLookup } from '../platform/database/shared-lookup.ts';
@@ -20,6 +21,14 @@ export function readAccessToken(context: Context, token: string | undefined): Vi
   const claims = token ? context.keys.access.read(token) : undefined;
   if (!claims || claims.exp * 1000 <= context.clock.now().getTime()) throw notSignedIn();
   return { id: claims.sub, signInId: claims.sid };
+}
+
+export const MEDIA_COOKIE = 'media';
+
+/** An image or video element cannot refresh a token, so files also open to a pass for the sign-in. */
+export function readMediaPass(context: Context, token: string | undefined, cookies = ''): Viewer {
+  const claims = context.keys.mediaPass.read(token ?? parseCookie(cookies)[MEDIA_COOKIE] ?? '');
+  return claims ? { id: claims.sub, signInId: claims.sid } : readAccessToken(context, token);
 }
 
 const loadStandings = statement(

@@ -26,6 +26,20 @@ function parametersIn(place: 'path' | 'query', schema: z.ZodObject | undefined) 
   }));
 }
 
+function requestBody({ body, transfer }: Route) {
+  if (transfer !== 'multipart') return body && { required: true, ...json(jsonSchema(body)) };
+  const schema = jsonSchema(z.object({ file: z.file() }));
+  return { required: true, content: { 'multipart/form-data': { schema } } };
+}
+
+function successes({ reply, transfer }: Route) {
+  if (reply) return { 200: { description: 'Success', ...json(jsonSchema(reply)) } };
+  if (transfer === 'tus')
+    return { '2XX': { description: 'As in version 1.0.0 of the tus protocol' } };
+  if (transfer === 'file') return { '2XX': { description: 'The bytes', content: { '*/*': {} } } };
+  return { 204: { description: 'Done' } };
+}
+
 function operation(operationId: string, route: Route) {
   const requestKey = { name: 'Idempotency-Key', in: 'header', schema: { type: 'string' } };
   return {
@@ -38,11 +52,9 @@ function operation(operationId: string, route: Route) {
       ...parametersIn('query', route.query),
       ...(route.replayable ? [requestKey] : []),
     ],
-    requestBody: route.body && { required: true, ...json(jsonSchema(route.body)) },
+    requestBody: requestBody(route),
     responses: {
-      ...(route.reply
-        ? { 200: { description: 'Success', ...json(jsonSchema(route.reply)) } }
-        : { 204: { description: 'Done' } }),
+      ...successes(route),
       default: { description: 'An error', ...json({ $ref: '#/components/schemas/Error' }) },
     },
   };

@@ -5,6 +5,7 @@ import { APP_PATH, MAX_BODY_BYTES } from '@coursemate/contract';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { MINUTE } from '../platform/clock.ts';
 import type { Context } from '../platform/context.ts';
 import { notFound } from '../platform/problem.ts';
 import { bindRoutes } from './bind-routes.ts';
@@ -55,7 +56,9 @@ export async function createHttpServer(context: Context, handlers: Handlers) {
     bodyLimit: MAX_BODY_BYTES,
     // The contract judges ids, so that an overlong one is missing like any other.
     routerOptions: { maxParamLength: maxHeaderSize },
-    requestTimeout: 120_000,
+    // A large file on a slow link takes long, but a link that has gone quiet is given up.
+    requestTimeout: 60 * MINUTE,
+    connectionTimeout: 2 * MINUTE,
     frameworkErrors: replyWithError,
   });
   server.setErrorHandler(replyWithError);

@@ -4,10 +4,12 @@ import type { Bus } from './bus.ts';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import type { Tables } from './database/tables.ts';
+import type { Ffmpeg } from './ffmpeg.ts';
 import type { JobQueue } from './job-queue.ts';
 import type { Keys } from './keys.ts';
 import type { Mailer } from './mail.ts';
 import type { RateLimits } from './rate-limits.ts';
+import type { DiskStorage } from './storage.ts';
 
 /** What a command or query works with. Inside `transact`, `db` is the transaction. */
 export interface Context {
@@ -20,6 +22,9 @@ export interface Context {
   bus: Bus;
   jobs: JobQueue;
   mailer: Mailer;
+  storage: DiskStorage;
+  /** Undefined where ffmpeg is not installed. */
+  ffmpeg: Ffmpeg | undefined;
   /** The address that links begin with. */
   publicUrl: () => string;
   /** Runs once the work so far is durable: at once outside a transaction, never after a rollback. */

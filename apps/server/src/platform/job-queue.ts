@@ -1,5 +1,11 @@
 import type { Logger } from 'pino';
-import { fromKysely, PgBoss, type JobResult, type QueueOptions } from 'pg-boss';
+import {
+  fromKysely,
+  PgBoss,
+  type Job as RecordedJob,
+  type JobResult,
+  type QueueOptions,
+} from 'pg-boss';
 import { later } from './clock.ts';
 import { transact, type Context } from './context.ts';
 import type { Database } from './database/open.ts';
@@ -7,7 +13,9 @@ import type { Database } from './database/open.ts';
 /** A payload holds ids only. `run` looks at the world as it is then, and may be run twice. */
 export interface Job<Payload extends object = object> {
   name: string;
-  run(context: Context, payload: Payload): Promise<void>;
+  run(context: Context, payload: Payload, stop: AbortSignal): Promise<void>;
+  /** For work that takes a core: one at a time, instead of ten. */
+  isHeavy?: true;
   retries?: Pick<QueueOptions, 'retryLimit' | 'retryDelay' | 'retryDelayMax'>;
   /** For work that repeats by itself, in milliseconds of the process's clock. */
   every?: number;
@@ -59,12 +67,13 @@ export class JobQueue {
   }
 
   async startWorking(context: Context): Promise<void> {
-    const options = { batchSize: 10, burstWhenBatchFull: true, perJobResults: true } as const;
     for (const job of this.#jobs) {
+      const batchSize = job.isHeavy ? 1 : 10;
+      const options = { batchSize, burstWhenBatchFull: true, perJobResults: true } as const;
       const workerId = await this.#boss.work<object, unknown, typeof options>(
         job.name,
         options,
-        (batch) => Promise.all(batch.map(({ id, data }) => runJob(context, job, id, data))),
+        (batch) => Promise.all(batch.map((recorded) => runJob(context, job, recorded))),
       );
       this.#workerIds.set(job.name, workerId);
     }
@@ -108,9 +117,13 @@ export class JobQueue {
   }
 }
 
-async function runJob(context: Context, job: Job, id: string, payload: object): Promise<JobResult> {
+async function runJob(
+  context: Context,
+  job: Job,
+  { id, data, signal }: RecordedJob,
+): Promise<JobResult> {
   try {
-    await job.run(context, payload);
+    await job.run(context, data, signal);
     return { id, status: 'completed' };
   } catch (err) {
     context.logger.warn({ err, job: job.name, jobId: id }, 'a job failed');

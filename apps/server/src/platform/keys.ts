@@ -36,6 +36,7 @@ export function createKeys(secret: string) {
     derive,
     access: tokenCodec<{ sub: string; sid: string; exp: number }>('access'),
     refresh: tokenCodec<{ sid: string; gen: number }>('refresh'),
+    mediaPass: tokenCodec<{ sub: string; sid: string }>('media-pass'),
     passwordReset: tokenCodec<{ jti: string }>('password-reset'),
   };
 }

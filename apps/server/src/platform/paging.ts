@@ -35,9 +35,15 @@ export function keyset<Key>(schema: z.ZodType<Key>, size: number) {
 /** Milliseconds since 1970, then the id that breaks ties. */
 export const TimeAndId = z.tuple([z.int().min(0).max(1e14), z.guid()]);
 
-/** The rows that follow a cursor in a list sorted newest first. */
-export function isBefore(time: string, id: string, key: z.infer<typeof TimeAndId> | undefined) {
-  return key
-    ? sql<boolean>`(${sql.ref(time)}, ${sql.ref(id)}) < (${new Date(key[0])}, ${key[1]})`
+type TimeAndId = z.infer<typeof TimeAndId>;
+
+const follows = (operator: '<' | '>') => (time: string, id: string, key: TimeAndId | undefined) =>
+  key
+    ? sql<boolean>`(${sql.ref(time)}, ${sql.ref(id)}) ${sql.raw(operator)} (${new Date(key[0])}, ${key[1]})`
     : sql<boolean>`true`;
-}
+
+/** The rows that follow a cursor in a list sorted newest first. */
+export const isBefore = follows('<');
+
+/** The same, for a list sorted oldest first. */
+export const isAfter = follows('>');

@@ -7,6 +7,8 @@ export const RATE_LIMITS = {
   requestsByAccount: { most: 1200, seconds: 60 },
   framesByAccount: { most: 1200, seconds: 60 },
   postsByAccount: { most: 100, seconds: 600 },
+  commentsByAccount: { most: 200, seconds: 600 },
+  uploadsByAccount: { most: 200, seconds: 600 },
   messagesByAccount: { most: 600, seconds: 60 },
   connectionRequestsByAccount: { most: 200, seconds: 3600 },
   wrongPasswordsByEmail: { most: 10, seconds: 900 },

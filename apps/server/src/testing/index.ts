@@ -5,3 +5,4 @@ export { TestSocket } from './socket.ts';
 export { clientFor, enrolment, PASSWORD, PROFILE, uniqueEmail, type Student } from './students.ts';
 export { allPages, refusal, statusOf, times } from './expectations.ts';
 export { runServerProcess } from './process.ts';
+export { photo, silentVideo, upload } from './files.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { routes, type Route, type RouteName, type Routes } from '@coursemate/contract';
+import { routes, TUS_HEADERS, type Route, type RouteName, type Routes } from '@coursemate/contract';
 import type { Call } from '@coursemate/contract/client';
 import { PASSWORD, PROFILE, uniqueEmail } from './students.ts';
 
@@ -7,16 +7,19 @@ export interface Subjects {
   userId: string;
   postId: string;
   conversationId: string;
+  mediaId: string;
 }
 
 /** A well-formed call of every route. The sweeps fail until a new route has its row here. */
-export function sampleCalls({ userId, postId, conversationId }: Subjects): {
+export function sampleCalls({ userId, postId, conversationId, mediaId }: Subjects): {
   [Name in RouteName]: Call<Routes[Name]>;
 } {
   const email = uniqueEmail();
   const user = { params: { id: userId } };
   const other = { params: { userId } };
   const conversation = { params: { id: conversationId } };
+  const post = { params: { id: postId } };
+  const upload = { params: { id: mediaId }, transfer: { headers: TUS_HEADERS } };
   return {
     health: {},
     getConfig: {},
@@ -46,7 +49,29 @@ export function sampleCalls({ userId, postId, conversationId }: Subjects): {
     declineConnection: other,
     removeConnection: other,
     createPost: { body: { type: 'text', text: 'Hello', audience: 'network' } },
-    getPost: { params: { id: postId } },
+    getPost: post,
+    deletePost: post,
+    likePost: post,
+    unlikePost: post,
+    vote: { ...post, body: { optionId: randomUUID() } },
+    attemptQuiz: { ...post, body: { answers: [0] } },
+    listComments: post,
+    addComment: { ...post, body: { text: 'Hello' } },
+    deleteComment: { params: { id: randomUUID() } },
+    getTrendingFeed: {},
+    uploadMedia: { query: { purpose: 'avatar' } },
+    describeUploads: {},
+    startUpload: {
+      query: { purpose: 'avatar' },
+      transfer: { headers: { ...TUS_HEADERS, 'upload-length': 9 } },
+    },
+    getUploadOffset: upload,
+    appendToUpload: upload,
+    cancelUpload: upload,
+    finishUpload: { params: { id: mediaId } },
+    getMediaPass: {},
+    getMediaFile: { params: { id: mediaId } },
+    getMediaRendition: { params: { id: mediaId, rendition: 'preview' } },
     listUserPosts: user,
     getNetworkFeed: {},
     listConversations: {},
@@ -65,4 +90,5 @@ export const NOBODY: Subjects = {
   userId: randomUUID(),
   postId: randomUUID(),
   conversationId: randomUUID(),
+  mediaId: randomUUID(),
 };

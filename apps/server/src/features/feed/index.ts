@@ -1,1 +1,2 @@
-export { feedHandlers } from './routes.ts';
+export { createFeeds } from './routes.ts';
+export { feedJobs } from './ranking.ts';

@@ -1,3 +1,7 @@
 export { createPost } from './commands.ts';
-export { NO_POSITION_YET, postPages, presentPostPage } from './present.ts';
+export { setLike } from './likes.ts';
+export { vote } from './polls.ts';
+export { NO_POSITION_YET, postPages, postPresenter, presentPostPage } from './present.ts';
+export { lockPost } from './lock.ts';
+export { requirePost, requirePostRow } from './queries.ts';
 export { postHandlers } from './routes.ts';

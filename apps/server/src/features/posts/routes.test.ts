@@ -1,7 +1,15 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { refusal, startTestServer, statusOf, times } from '../../testing/index.ts';
+import {
+  photo,
+  refusal,
+  silentVideo,
+  startTestServer,
+  statusOf,
+  times,
+  upload,
+} from '../../testing/index.ts';
 
-const server = await startTestServer();
+const server = await startTestServer({ RATE_LIMIT_SCALE: '10' });
 afterAll(() => server.stop());
 const [author, friend, stranger] = await times(3, () => server.student());
 await server.connect(author, friend);
@@ -74,4 +82,89 @@ describe('a request key', () => {
     expect(await ask(friend.id)).toEqual({ relation: 'sent' });
     expect(await ask(friend.id)).toEqual({ relation: 'sent' });
   });
+});
+
+describe('media', () => {
+  const share = (mediaIds, extra = {}) =>
+    author.api.createPost({ body: { type: 'media', audience: 'public', mediaIds, ...extra } });
+  const photos = (count, by = author, options = {}) =>
+    times(count, async () => (await upload(by, await photo(), options)).id);
+
+  test('keeps its order and its descriptions, and needs no text', async () => {
+    const ids = (await photos(4)).toReversed();
+    const { media, text } = await share(ids, { altTexts: ['', 'My timetable'] });
+    expect([text, media.map(({ id }) => id)]).toEqual(['', ids]);
+    expect(media.map(({ alt }) => alt)).toEqual([undefined, 'My timetable', undefined, undefined]);
+  });
+
+  test("is up to four photos or one video, the author's own, uploaded for a post and used once", async () => {
+    const video = (await upload(author, await silentVideo())).id;
+    const [used, spare] = await photos(2);
+    await share([used]);
+    const before = await postsOf(author, author);
+    const [five, theirs, avatar] = [
+      await photos(5),
+      await photos(1, friend),
+      await photos(1, author, { purpose: 'avatar' }),
+    ];
+    const attempts = [
+      share([]),
+      share(five),
+      share([spare, spare]),
+      share([video, spare]),
+      share(theirs),
+      share(avatar),
+      share([used]),
+      share([spare], { type: 'text', text: 'Hello' }),
+    ].map(refusal);
+    for (const error of await Promise.all(attempts))
+      expect(Object.keys(error.fields)).toEqual(['mediaIds']);
+    expect(await postsOf(author, author)).toEqual(before);
+    expect((await share([video])).media[0].kind).toBe('video');
+  });
+});
+
+describe('a like', () => {
+  test('is set or unset, never toggled, however many arrive at once', async () => {
+    const params = { id: (await post('Like me')).id };
+    const likes = await times(50, () => friend.api.likePost({ params }));
+    expect(new Set(likes.map((reply) => JSON.stringify(reply)))).toEqual(
+      new Set(['{"liked":true,"likeCount":1}']),
+    );
+    expect(await author.api.getPost({ params })).toMatchObject({ liked: false, likeCount: 1 });
+    expect((await friend.api.getPost({ params })).liked).toBe(true);
+
+    await times(50, (n) =>
+      [author, friend][n % 2].api[n % 3 ? 'likePost' : 'unlikePost']({ params }),
+    );
+    const rows = await server.db
+      .selectFrom('likes')
+      .selectAll()
+      .where('post_id', '=', params.id)
+      .execute();
+    expect((await author.api.getPost({ params })).likeCount).toBe(rows.length);
+    await author.api.unlikePost({ params });
+    expect(await friend.api.unlikePost({ params })).toEqual({ liked: false, likeCount: 0 });
+  });
+
+  test('that races the deletion of its post is never a fault', async () => {
+    for (let round = 0; round < 10; round++) {
+      const params = { id: (await post('Going')).id };
+      const calls = [
+        friend.api.likePost({ params }),
+        author.api.deletePost({ params }),
+        friend.api.addComment({ params, body: { text: 'Wait' } }),
+      ];
+      for (const status of await Promise.all(calls.map(statusOf)))
+        expect(['ok', 404]).toContain(status);
+    }
+  });
+});
+
+test('only its author deletes a post', async () => {
+  const params = { id: (await post('Mine')).id };
+  expect(await statusOf(stranger.api.deletePost({ params }))).toBe(404);
+  expect(await statusOf(friend.api.deletePost({ params }))).toBe(403);
+  await author.api.deletePost({ params });
+  expect(await statusOf(author.api.getPost({ params }))).toBe(404);
 });

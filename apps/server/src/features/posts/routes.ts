@@ -1,6 +1,9 @@
 import type { Handlers } from '../../http/handlers.ts';
-import { createPost } from './commands.ts';
+import { createPost, deletePost } from './commands.ts';
+import { setLike } from './likes.ts';
+import { vote } from './polls.ts';
 import { listUserPosts, requirePost } from './queries.ts';
+import { attemptQuiz } from './quizzes.ts';
 
 export const postHandlers = {
   async createPost(context, { viewer, body }) {
@@ -8,6 +11,15 @@ export const postHandlers = {
     return requirePost(context, viewer.id, await createPost(context, viewer.id, body));
   },
   getPost: (context, { viewer, params }) => requirePost(context, viewer.id, params.id),
+  deletePost: (context, { viewer, params }) => deletePost(context, viewer.id, params.id),
+  likePost: (context, { viewer, params }) => setLike(context, viewer.id, params.id, true),
+  unlikePost: (context, { viewer, params }) => setLike(context, viewer.id, params.id, false),
+  async vote(context, { viewer, params, body }) {
+    await vote(context, viewer.id, params.id, body.optionId);
+    return requirePost(context, viewer.id, params.id);
+  },
+  attemptQuiz: (context, { viewer, params, body }) =>
+    attemptQuiz(context, viewer.id, params.id, body.answers),
   listUserPosts: (context, { viewer, params, query }) =>
     listUserPosts(context, viewer.id, params.id, query.cursor),
 } satisfies Partial<Handlers>;

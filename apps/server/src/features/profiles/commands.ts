@@ -1,7 +1,8 @@
-import type { ProfileFields } from '@coursemate/contract';
+import type { ProfileChanges } from '@coursemate/contract';
 import { transact, type Context } from '../../platform/context.ts';
 import { fieldProblem } from '../../platform/problem.ts';
 import { findInstitution, requireKnownTags } from '../catalogue/index.ts';
+import { requireOwnMedia } from '../media/index.ts';
 import { searchNameOf } from './search.ts';
 
 /** Makes one account's changes take turns for the rest of the transaction. */
@@ -14,8 +15,8 @@ export function lockAccount(tx: Context, userId: string) {
     .executeTakeFirstOrThrow();
 }
 
-export function updateProfile(context: Context, userId: string, changes: Partial<ProfileFields>) {
-  const { displayName, institutionId, interests, goals } = changes;
+export function updateProfile(context: Context, userId: string, changes: ProfileChanges) {
+  const { displayName, institutionId, interests, goals, photoId } = changes;
   return transact(context, async (tx) => {
     const account = await lockAccount(tx, userId);
     const changesSchool = institutionId !== undefined && institutionId !== account.institution_id;
@@ -26,6 +27,8 @@ export function updateProfile(context: Context, userId: string, changes: Partial
       const message = 'You were verified at your current school, so it cannot be changed here.';
       throw fieldProblem('institutionId', message, 'conflict');
     }
+    if (photoId)
+      await requireOwnMedia(tx, userId, { purpose: 'avatar', field: 'photoId', ids: [photoId] });
     await tx.db
       .updateTable('users')
       .set({
@@ -39,6 +42,7 @@ export function updateProfile(context: Context, userId: string, changes: Partial
         goals: goals && requireKnownTags('goals', goals),
         learning_style: changes.learningStyle,
         bio: changes.bio,
+        photo_id: photoId,
         // Whatever was pending was for the old school.
         verification_status: changesSchool ? 'unverified' : account.verification_status,
       })

@@ -5,12 +5,13 @@ import { visibleUsers } from '../../access/users.ts';
 import type { Context } from '../../platform/context.ts';
 import { notFound } from '../../platform/problem.ts';
 import { findInstitution } from '../catalogue/index.ts';
-import { presentRelatedPerson } from './present.ts';
+import { photoUrlOf, presentRelatedPerson } from './present.ts';
 
 /** What `presentPerson` needs from `visibleUsers(viewer).as('person')`. */
 export const PERSON_COLUMNS = [
   'person.id',
   'person.display_name',
+  'person.photo_id',
   'person.school',
   'person.course_name',
   'person.level',
@@ -33,6 +34,7 @@ export async function loadMe(context: Context, userId: string): Promise<Me> {
     schoolEmail: row.school_email,
     ageBand: row.age_band,
     displayName: row.display_name,
+    photoUrl: photoUrlOf(row) ?? null,
     institutionId: row.institution_id,
     institution: institution || null,
     faculty: row.faculty,

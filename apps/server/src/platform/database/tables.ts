@@ -4,6 +4,8 @@ import type {
   InstitutionType,
   LearningStyle,
   Level,
+  MediaKind,
+  MediaPurpose,
   PostType,
   VerificationStatus,
 } from '@coursemate/contract';
@@ -40,6 +42,7 @@ export interface Tables {
     goals: Generated<string[]>;
     learning_style: LearningStyle | null;
     bio: Generated<string>;
+    photo_id: string | null;
     verification_status: Generated<VerificationStatus>;
     is_sample: boolean;
     created_at: Date;
@@ -101,9 +104,65 @@ export interface Tables {
     audience: Audience;
     like_count: Generated<number>;
     comment_count: Generated<number>;
+    vote_count: Generated<number>;
     moderation: Moderation;
     created_at: Date;
   };
+  uploads: {
+    id: string;
+    owner_id: string;
+    purpose: MediaPurpose;
+    file_name: string;
+    reserved_bytes: number;
+    request_key: string | null;
+    created_at: Date;
+  };
+  media: {
+    id: string;
+    owner_id: string;
+    purpose: MediaPurpose;
+    kind: MediaKind;
+    mime_type: string;
+    file_name: string | null;
+    size_bytes: number;
+    width: number | null;
+    height: number | null;
+    duration_seconds: number | null;
+    placeholder: string | null;
+    preview_bytes: number | null;
+    small_video_bytes: number | null;
+    request_key: string | null;
+    created_at: Date;
+  };
+  post_media: { post_id: string; index: number; media_id: string; alt: string };
+  polls: { post_id: string; closes_at: Date };
+  poll_options: {
+    id: string;
+    post_id: string;
+    index: number;
+    label: string;
+    votes: Generated<number>;
+  };
+  poll_votes: { post_id: string; user_id: string | null; option_id: string };
+  quiz_questions: {
+    post_id: string;
+    index: number;
+    prompt: string;
+    options: string[];
+    correct_index: number;
+    explanation: string | null;
+  };
+  quiz_attempts: { post_id: string; user_id: string; answers: number[]; created_at: Date };
+  likes: { post_id: string; user_id: string };
+  comments: {
+    id: string;
+    post_id: string;
+    author_id: string;
+    text: string;
+    moderation: Moderation;
+    created_at: Date;
+  };
+  trending_rankings: { id: string; ranked_at: Date; fresh_until: Date; positions: number[] };
   conversations: {
     id: string;
     kind: 'direct';

@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import { createAccount, hashNewPassword } from '../../features/auth/index.ts';
 import { commitSends, markRead, openConversation } from '../../features/chat/index.ts';
 import { acceptConnection, requestConnection } from '../../features/connections/index.ts';
-import { createPost } from '../../features/posts/index.ts';
 import { updateProfile } from '../../features/profiles/index.ts';
 import { markVerified } from '../../features/verification/index.ts';
 import { earlier, MINUTE } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { CONNECTIONS, STUDENTS, WAITING_REQUESTS, type Handle } from './cast.ts';
-import { MESSAGES, POSTS } from './script.ts';
+import { MESSAGES } from './messages.ts';
+import { publishPosts } from './publish.ts';
 
 const FOUNDED_MINUTES_AGO = 5000;
 
@@ -49,9 +49,7 @@ async function populate(tx: Context, passwordHash: string): Promise<void> {
   }
   for (const [from, to] of CONNECTIONS) await acceptConnection(founding, idOf(to), idOf(from));
 
-  for (const [minutesAgo, author, audience, text] of POSTS) {
-    await createPost(backdated(tx, minutesAgo), idOf(author), { type: 'text', audience, text });
-  }
+  await publishPosts((minutesAgo) => backdated(tx, minutesAgo), idOf);
   for (const [minutesAgo, from, to, text] of MESSAGES) {
     const then = backdated(tx, minutesAgo);
     const senderId = idOf(from);

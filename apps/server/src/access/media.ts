@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import type { Row } from '../platform/database/tables.ts';
+import { visiblePosts } from './posts.ts';
+import { visibleUsers } from './users.ts';
+import type { UserRef } from './viewer.ts';
+
+/** A file follows what it is attached to. Its uploader can always fetch it, evidence aside. */
+export function visibleMedia(viewer: UserRef) {
+  return sql<Row<'media'>>`(
+    select file.* from media file
+    where case
+      when file.purpose = 'evidence' then false
+      when file.owner_id = ${viewer} then true
+      when not (select is_active from users where id = ${viewer}) then false
+      when file.purpose = 'avatar' then exists (
+        select from ${visibleUsers(viewer)} person
+        where person.id = file.owner_id and person.photo_id = file.id
+      )
+      when file.purpose = 'post' then exists (
+        select from post_media attached
+        join ${visiblePosts(viewer)} post on post.id = attached.post_id
+        where attached.media_id = file.id
+      )
+    end
+  )`;
+}

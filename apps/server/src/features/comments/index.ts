@@ -1,0 +1,2 @@
+export { addComment } from './commands.ts';
+export { commentHandlers } from './routes.ts';

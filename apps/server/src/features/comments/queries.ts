@@ -1,0 +1,53 @@
+import { PAGE_SIZE, type Comment } from '@coursemate/contract';
+import { sql } from 'kysely';
+import { visibleComments } from '../../access/posts.ts';
+import type { Byline } from '../../access/users.ts';
+import type { Context } from '../../platform/context.ts';
+import type { Row } from '../../platform/database/tables.ts';
+import { isAfter, keyset, TimeAndId } from '../../platform/paging.ts';
+import { notFound } from '../../platform/problem.ts';
+import { requirePostRow } from '../posts/index.ts';
+import { presentPerson } from '../profiles/index.ts';
+
+const pages = keyset(TimeAndId, PAGE_SIZE.comments);
+
+function presentComment(row: Row<'comments'> & Byline): Comment {
+  return {
+    id: row.id,
+    author: presentPerson(row.author_id, row),
+    text: row.text,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+function selectComments({ db }: Context, viewerId: string) {
+  return db.selectFrom(visibleComments(viewerId).as('comment')).selectAll();
+}
+
+export async function requireComment(
+  context: Context,
+  viewerId: string,
+  id: string,
+): Promise<Comment> {
+  const row = await selectComments(context, viewerId).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('comment');
+  return presentComment(row);
+}
+
+export async function listComments(
+  context: Context,
+  viewerId: string,
+  postId: string,
+  cursor?: string,
+) {
+  const after = pages.read(cursor);
+  await requirePostRow(context, viewerId, postId);
+  const rows = await selectComments(context, viewerId)
+    .where('post_id', '=', postId)
+    .where(isAfter('created_at', 'id', after))
+    .orderBy('created_at')
+    .orderBy('id')
+    .limit(sql.lit(pages.limit))
+    .execute();
+  return pages.page(rows, (row) => [row.created_at.getTime(), row.id], presentComment);
+}

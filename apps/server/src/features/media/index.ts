@@ -1,0 +1,5 @@
+export { deleteMedia, requireOwnMedia } from './attachments.ts';
+export { receiveFile } from './intake.ts';
+export { mediaJobs } from './jobs.ts';
+export { mediaUrl, presentMedia } from './present.ts';
+export { createMediaHandlers } from './routes.ts';

@@ -1,0 +1,25 @@
+import { KIND_NAMES } from '@coursemate/contract';
+import sharp from 'sharp';
+import { Problem } from '../../../platform/problem.ts';
+import { processImage } from './image.ts';
+import { damaged } from './refusal.ts';
+import type { Task, Verdict } from './task.ts';
+import { processVideo } from './video.ts';
+
+// Each file is read once, and a cached one would stay open after it is deleted.
+sharp.cache(false);
+
+const OUR_FAULT = /no space left|ENOSPC|EMFILE|EIO|EACCES|EROFS/i;
+
+export default async function processFile(task: Task): Promise<Verdict> {
+  try {
+    return {
+      measured: await (task.type.kind === 'video' ? processVideo(task) : processImage(task)),
+    };
+  } catch (error) {
+    if (OUR_FAULT.test(String(error))) throw error;
+    return {
+      refusal: (error instanceof Problem ? error : damaged(KIND_NAMES[task.type.kind])).body,
+    };
+  }
+}

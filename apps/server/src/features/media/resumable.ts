@@ -1,0 +1,162 @@
+import { stat } from 'node:fs/promises';
+import { ERROR_STATUS, MEDIA, MediaPurpose, routes } from '@coursemate/contract';
+import { FileStore } from '@tus/file-store';
+import { Metadata, Server } from '@tus/server';
+import * as z from 'zod';
+import type { Http } from '../../http/handlers.ts';
+import { validate } from '../../http/validation.ts';
+import type { Context } from '../../platform/context.ts';
+import type { Row } from '../../platform/database/tables.ts';
+import { fieldProblem, notFound, Problem } from '../../platform/problem.ts';
+import { incomingFolder, incomingPath } from './files.ts';
+import { turnIntoMedia } from './intake.ts';
+import { leastLimitFor, requireFits, sniff } from './sniff.ts';
+import { beginUpload, discardUpload, findUpload } from './uploads.ts';
+
+type Upload = Row<'uploads'>;
+
+const BAD_LENGTH = 'Upload-Length must be the size of the file.';
+const Creation = z.object({
+  'upload-length': z
+    .string(BAD_LENGTH)
+    .regex(/^[1-9]\d{0,14}$/, BAD_LENGTH)
+    .transform(Number),
+  purpose: MediaPurpose,
+  filename: z.string().nullish(),
+});
+
+function readMetadata(header: string | string[] | undefined) {
+  try {
+    return header ? Metadata.parse(String(header)) : {};
+  } catch {
+    throw fieldProblem('upload-metadata', 'Upload-Metadata is not valid.');
+  }
+}
+
+function inOurShape(status_code: number, message: string) {
+  const [code] = Object.entries(ERROR_STATUS).find(([, status]) => status === status_code) ?? [
+    'bad_input',
+  ];
+  return { status_code, body: JSON.stringify({ code, message: message.trim() }) };
+}
+
+/** Enough of a file to tell a photo from a video. */
+const TELLING_BYTES = 4100;
+
+/** The tus library moves the bytes. Who may send them, and how many, is decided here first. */
+export class ResumableUploads {
+  readonly #context: Context;
+  readonly #tus: Server;
+  readonly #newIds = new WeakMap<object, string>();
+  readonly #finishing = new Map<string, Promise<Row<'media'>>>();
+
+  constructor(context: Context) {
+    this.#context = context;
+    const datastore = new FileStore({ directory: incomingFolder(context) });
+    datastore.extensions = ['creation', 'creation-with-upload', 'termination'];
+    this.#tus = new Server({
+      path: routes.startUpload.path,
+      datastore,
+      maxSize: MEDIA.videoBytes,
+      relativeLocation: true,
+      allowedOrigins: [],
+      namingFunction: (request) => this.#newIds.get(request.runtime?.node?.req ?? {}) ?? '',
+      onResponseError: (_request, err) => {
+        if ('status_code' in err && err.status_code < 500)
+          return inOurShape(err.status_code, err.body);
+        context.logger.warn({ err }, 'a resumable upload broke off');
+        return inOurShape(503, 'The upload broke off. Please try again.');
+      },
+    });
+  }
+
+  async relay({ request, reply }: Http): Promise<void> {
+    reply.hijack();
+    await this.#tus.handle(request.raw, reply.raw);
+  }
+
+  async start(http: Http, ownerId: string, givenPurpose: MediaPurpose | undefined): Promise<void> {
+    const { headers, raw } = http.request;
+    const metadata = readMetadata(headers['upload-metadata']);
+    const given = {
+      ...metadata,
+      'upload-length': headers['upload-length'],
+      purpose: givenPurpose ?? metadata['purpose'],
+    };
+    const { 'upload-length': bytes, purpose, filename } = validate(Creation, given, 'headers');
+    requireFits(purpose, undefined, bytes);
+
+    const upload = await beginUpload(this.#context, {
+      ownerId,
+      purpose,
+      bytes,
+      fileName: filename ?? '',
+    });
+    this.#newIds.set(raw, upload.id);
+    await this.relay(http);
+    if (http.reply.raw.statusCode >= 400) await discardUpload(this.#context, upload);
+  }
+
+  async require(ownerId: string, id: string): Promise<Upload> {
+    const upload = await findUpload(this.#context, ownerId, id);
+    if (!upload) throw notFound('upload');
+    return upload;
+  }
+
+  /** A photo that is too large is refused after its first chunk, not its last. */
+  async append(http: Http, upload: Upload): Promise<void> {
+    const { id, purpose, reserved_bytes, file_name } = upload;
+    if (
+      reserved_bytes > leastLimitFor(purpose) &&
+      (await this.#arrivedBytes(id)) >= TELLING_BYTES
+    ) {
+      const type = await sniff(incomingPath(this.#context, id), file_name);
+      await this.#discardingIfRefused(upload, async () =>
+        requireFits(purpose, type.kind, reserved_bytes),
+      );
+    }
+    await this.relay(http);
+  }
+
+  /** A repeat, whose first reply was lost or is still on its way, gets the same media. */
+  finish(ownerId: string, id: string): Promise<Row<'media'>> {
+    const key = ownerId + id;
+    const finishing =
+      this.#finishing.get(key) ??
+      this.#finish(ownerId, id).finally(() => this.#finishing.delete(key));
+    this.#finishing.set(key, finishing);
+    return finishing;
+  }
+
+  async #finish(ownerId: string, id: string): Promise<Row<'media'>> {
+    const done = await this.#context.db
+      .selectFrom('media')
+      .selectAll()
+      .where('id', '=', id)
+      .where('owner_id', '=', ownerId)
+      .executeTakeFirst();
+    if (done) return done;
+    const upload = await this.require(ownerId, id);
+    if ((await this.#arrivedBytes(id)) < upload.reserved_bytes) {
+      throw new Problem('conflict', 'Some of that file has not arrived yet.');
+    }
+    return this.#discardingIfRefused(upload, () => turnIntoMedia(this.#context, upload));
+  }
+
+  async #arrivedBytes(id: string): Promise<number> {
+    const stats = await stat(incomingPath(this.#context, id)).catch(() => undefined);
+    if (!stats) throw notFound('upload');
+    return stats.size;
+  }
+
+  /** After a fault of ours the bytes stay, so that trying again costs the student no data. */
+  async #discardingIfRefused<Result>(upload: Upload, work: () => Promise<Result>): Promise<Result> {
+    try {
+      return await work();
+    } catch (error) {
+      if (error instanceof Problem && error.status < 500)
+        await discardUpload(this.#context, upload);
+      throw error;
+    }
+  }
+}

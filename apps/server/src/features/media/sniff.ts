@@ -1,0 +1,100 @@
+import { createReadStream } from 'node:fs';
+import { extname } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import {
+  KIND_NAMES,
+  MEDIA_BYTES,
+  tooLargeMessage,
+  type MediaKind,
+  type MediaPurpose,
+} from '@coursemate/contract';
+import { fileTypeFromFile } from 'file-type';
+import { fieldProblem } from '../../platform/problem.ts';
+
+export interface FileType {
+  kind: MediaKind;
+  ext: string;
+  mime: string;
+}
+
+/** It has no kind if no purpose takes it. */
+export type Sniffed = Omit<FileType, 'kind'> & { kind: MediaKind | undefined };
+
+const EXTENSIONS: Record<MediaKind, string[]> = {
+  image: ['jpg', 'png', 'apng', 'webp', 'gif', 'heic', 'avif'],
+  video: ['mp4', 'm4v', 'mov', '3gp', '3g2', 'webm', 'mkv'],
+  document: ['pdf', 'docx', 'pptx', 'ppsx', 'xlsx'],
+};
+
+/** Old Office files share one container, so only the name tells them apart. */
+const OLD_OFFICE: Record<string, string> = {
+  doc: 'application/msword',
+  ppt: 'application/vnd.ms-powerpoint',
+  xls: 'application/vnd.ms-excel',
+};
+
+const EXAMPLES: Record<MediaKind, string> = {
+  image: 'a photo (JPEG, PNG, WebP, GIF or HEIC)',
+  video: 'a video (MP4, MOV or WebM)',
+  document: 'a document (PDF, Word, PowerPoint, Excel or text)',
+};
+
+const SAMPLE_BYTES = 8192;
+
+async function isText(path: string): Promise<boolean> {
+  const start = await buffer(createReadStream(path, { end: SAMPLE_BYTES }));
+  const isUtf16 = start.length > 1 && [0xfffe, 0xfeff].includes(start.readUInt16BE());
+  return isUtf16 || start.every((byte) => byte > 8);
+}
+
+/** What a file is, going by its bytes. */
+export async function sniff(path: string, fileName: string): Promise<Sniffed> {
+  const { ext = '', mime = '' } = (await fileTypeFromFile(path).catch(() => undefined)) ?? {};
+  // Notes that happen to begin "GIF" or "MZ" are still text, while a PDF may be all text.
+  if (ext !== 'pdf' && (await isText(path)))
+    return { kind: 'document', ext: 'txt', mime: 'text/plain' };
+  const named = extname(fileName).slice(1).toLowerCase();
+  if (ext === 'cfb' && Object.hasOwn(OLD_OFFICE, named)) {
+    return { kind: 'document', ext: named, mime: OLD_OFFICE[named] ?? mime };
+  }
+  const kind = (['image', 'video', 'document'] as const).find((each) =>
+    EXTENSIONS[each].includes(ext),
+  );
+  return { kind, ext, mime };
+}
+
+export const mostBytesFor = (purpose: MediaPurpose) =>
+  Math.max(...Object.values(MEDIA_BYTES[purpose]));
+export const leastLimitFor = (purpose: MediaPurpose) =>
+  Math.min(...Object.values(MEDIA_BYTES[purpose]));
+
+export function tooLarge(kind: MediaKind | undefined, mostBytes: number) {
+  return fieldProblem('file', tooLargeMessage(kind, mostBytes), 'too_large');
+}
+
+export function requireFits(
+  purpose: MediaPurpose,
+  kind: MediaKind | undefined,
+  bytes: number,
+): void {
+  const most = (kind && MEDIA_BYTES[purpose][kind]) ?? mostBytesFor(purpose);
+  if (bytes > most) throw tooLarge(kind, most);
+}
+
+function describe({ kind, mime }: Sniffed): string {
+  if (kind) return `That file is a ${KIND_NAMES[kind]}.`;
+  return mime.startsWith('audio/')
+    ? 'That file has sound but no picture.'
+    : 'We cannot use that kind of file.';
+}
+
+export function requireAccepted(purpose: MediaPurpose, type: Sniffed): FileType {
+  const { kind } = type;
+  const isWrongEvidence = purpose === 'evidence' && kind === 'document' && type.ext !== 'pdf';
+  if (kind && MEDIA_BYTES[purpose][kind] && !isWrongEvidence) return { ...type, kind };
+  const kinds = Object.entries(EXAMPLES).filter(([each]) => each in MEDIA_BYTES[purpose]);
+  const wanted =
+    purpose === 'evidence' ? 'a photo or a PDF' : kinds.map(([, words]) => words).join(' or ');
+
+  throw fieldProblem('file', `${describe(type)} Choose ${wanted}.`, 'wrong_type');
+}

@@ -1,0 +1,28 @@
+import { execFile } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
+import { promisify } from 'node:util';
+import { MINUTE } from './clock.ts';
+import type { Config } from './config.ts';
+import { StartupError } from './startup-error.ts';
+
+export type Ffmpeg = (args: string[], signal: AbortSignal) => Promise<void>;
+
+const run = promisify(execFile);
+
+/** Production needs ffmpeg. A local run does without. */
+export async function findFfmpeg({
+  ffmpegPath,
+  isProduction,
+}: Config): Promise<Ffmpeg | undefined> {
+  const encoders = await run(ffmpegPath, ['-encoders']).catch(() => undefined);
+  if (!encoders?.stdout.includes('libx264')) {
+    if (!isProduction) return undefined;
+    throw new StartupError('ffmpeg with libx264 was not found. Install it, or set FFMPEG_PATH.');
+  }
+  return async (args, signal) => {
+    const options = { signal, timeout: 10 * MINUTE, killSignal: 'SIGKILL' } as const;
+    const running = run(ffmpegPath, ['-nostdin', '-y', '-loglevel', 'fatal', ...args], options);
+    if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
+    await running;
+  };
+}
