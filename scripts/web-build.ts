@@ -34,6 +34,7 @@ async function build(): Promise<void> {
     env: { NODE_ENV: 'production' },
     quiet: true,
   });
+  await writeServiceWorker();
   const files = readdirSync(DRAFT, { recursive: true, withFileTypes: true });
   await Promise.all(
     files
@@ -46,6 +47,25 @@ async function build(): Promise<void> {
   if (existsSync(DIST)) await rename(DIST, PREVIOUS);
   await rename(DRAFT, DIST);
   await rm(PREVIOUS, { recursive: true, force: true });
+}
+
+/** A new build takes over once every tab of the old one has closed, so no tab loses its chunks. */
+async function writeServiceWorker(): Promise<void> {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: DRAFT,
+    globPatterns: ['**/*.{html,js,svg,wasm}'],
+    swDest: join(DRAFT, 'service-worker.js'),
+    navigateFallback: 'index.html',
+    // These come from the browser's own cache, instead of being paid for twice.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  if (warnings.length > 0) throw new Error(`The offline copy is incomplete: ${warnings.join(' ')}`);
 }
 
 function hashSources(): string {

@@ -1,4 +1,9 @@
 import { lazy } from 'react';
+import { keepOfflineCopy } from '../platform/keep-offline-copy.web';
 
 /** Fetched after sign-in, so that the first screen costs less data. */
-export const SignedIn = lazy(async () => ({ default: (await import('./signed-in')).SignedIn }));
+export const SignedIn = lazy(async () => {
+  const screens = await import('./signed-in');
+  keepOfflineCopy();
+  return { default: screens.SignedIn };
+});
