@@ -28,6 +28,11 @@ const light = {
   onDanger: '#FFFFFF',
   dangerSoft: '#FCEBE9',
   scrim: 'rgba(10, 18, 14, 0.55)',
+  /** Behind a video or a photo that fills the screen. */
+  theatre: '#000000',
+  /** Behind words that lie on a photo. */
+  veil: 'rgba(0, 0, 0, 0.68)',
+  onTheatre: '#FFFFFF',
 };
 export type Palette = typeof light;
 
@@ -56,6 +61,9 @@ const dark: Palette = {
   onDanger: '#3B0906',
   dangerSoft: '#421B18',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  theatre: '#000000',
+  veil: 'rgba(0, 0, 0, 0.68)',
+  onTheatre: '#FFFFFF',
 };
 
 export const palettes = { light, dark };

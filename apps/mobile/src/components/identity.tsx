@@ -1,7 +1,7 @@
 import type { Person } from '@coursemate/contract';
 import { space } from '@coursemate/design';
 import type { ReactNode } from 'react';
-import { Avatar } from '../ui/avatar';
+import { Avatar } from './avatar';
 import { Tag } from '../ui/badge';
 import { Inline, Stack } from '../ui/stack';
 import { Text } from '../ui/text';

@@ -1,4 +1,5 @@
 import { apiAddress } from './api-address';
+import { deviceMedia } from './device-media';
 import { createHttp } from './http';
 import type { Platform } from './platform';
 import { preferences, secrets } from './storage/key-values';
@@ -19,6 +20,7 @@ export function createPlatform(): Platform {
     preferences,
     openStore: () => (store ??= openLocalStore()),
     watchDevice,
+    media: deviceMedia(address),
     uuid,
     timing: TIMING,
   };

@@ -11,6 +11,17 @@ export interface DeviceListener {
   onOtherTab(): void;
 }
 
+export interface MediaSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+export interface DeviceMedia {
+  /** How this device asks for a file on the API. */
+  source(path: string, pass: string): MediaSource;
+  clearCache(): Promise<void>;
+}
+
 /** All that the stores need from a device, so that they also run in plain Node. */
 export interface Platform {
   createHttp(): AxiosInstance;
@@ -23,6 +34,7 @@ export interface Platform {
   openStore(): Promise<LocalStore>;
   /** Returns a function that stops watching. */
   watchDevice(listener: DeviceListener): () => void;
+  media: DeviceMedia;
   uuid(): string;
   timing: Timing;
 }

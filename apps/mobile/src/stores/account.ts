@@ -8,6 +8,7 @@ import { Catalogue } from './catalogue';
 import { Chat } from './chat/chat';
 import { Drafts } from './drafts';
 import { Link } from './link';
+import { Media } from './media';
 import type { Network } from './network';
 import { People } from './people';
 import type { PersonModel } from './person';
@@ -37,6 +38,7 @@ export class Account {
   readonly catalogue: Catalogue;
   readonly chat: Chat;
   readonly drafts: Drafts;
+  readonly media: Media;
   readonly people: People;
   readonly posts: Posts;
   readonly security: Security;
@@ -69,6 +71,7 @@ export class Account {
     });
     this.catalogue = new Catalogue(scope);
     this.drafts = new Drafts(storage);
+    this.media = new Media(scope);
     this.people = new People(scope, (person) => this.connectionChanged(person));
     this.posts = new Posts(scope, this.people, this.drafts);
     this.chat = new Chat(scope, this.link, this.people, this.drafts);
@@ -96,7 +99,7 @@ export class Account {
 
   /** Reads what the first screen needs from storage, then starts to keep it up to date. */
   async open(): Promise<void> {
-    await Promise.all([this.drafts.restore(), this.chat.restore()]);
+    await Promise.all([this.drafts.restore(), this.chat.restore(), this.media.restore()]);
     const { network, signal } = this.scope;
     const options = { signal, fireImmediately: true };
     reaction(

@@ -1,6 +1,6 @@
 import { BUNDLED_FLAGS, type Flags } from '@coursemate/contract';
 import { createClient, type Client } from '@coursemate/contract/client';
-import { reaction } from 'mobx';
+import { reaction, runInAction } from 'mobx';
 import type { Platform } from '../platform/platform';
 import { Network } from './network';
 import { Session } from './session/session';
@@ -31,6 +31,8 @@ export type { LoadStatus } from './shared/sync-task';
  */
 export class AppStore {
   flags: Flags = BUNDLED_FLAGS;
+  /** Photos wait for a tap. It belongs to the device, so it outlasts a sign-out. */
+  dataSaver = false;
   readonly session: Session;
   private readonly platform: Platform;
   private readonly network: Network;
@@ -56,6 +58,11 @@ export class AppStore {
     return this.network.check();
   }
 
+  setDataSaver(on: boolean): Promise<void> {
+    this.dataSaver = on;
+    return this.platform.preferences.set('dataSaver', on ? 'on' : null);
+  }
+
   /** Resolves once `session.stage` is known. It never waits for the network. */
   async start(): Promise<void> {
     const { network, platform, session } = this;
@@ -67,6 +74,8 @@ export class AppStore {
       }),
     ];
     const cachedFlags = platform.preferences.get('flags').catch(() => null);
+    const dataSaver = await platform.preferences.get('dataSaver').catch(() => null);
+    runInAction(() => (this.dataSaver = dataSaver !== null));
     this.setFlags(fromJson(await cachedFlags));
     this.disposers.push(
       reaction(

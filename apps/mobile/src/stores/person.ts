@@ -61,8 +61,8 @@ export class PersonModel {
   update(data: Person & { relation?: Relation }, asOf: Moment): void {
     if (data.relation) this.setRelation(data.relation, asOf);
     if (asOf <= this.summaryAsOf) return;
-    const { id, displayName, school, courseName, level, isSample } = data;
-    const summary = { id, displayName, school, courseName, level, isSample };
+    const { id, displayName, photoUrl, school, courseName, level, isSample } = data;
+    const summary = { id, displayName, photoUrl, school, courseName, level, isSample };
     if (!compareShallow(summary, this.summary)) this.summary = summary;
     this.summaryAsOf = asOf;
     if (asOf !== FROM_CACHE) this.gone = false;

@@ -30,6 +30,8 @@ export class Phone {
   relay: Relay | undefined;
   meddle = deliverAll;
   timing = QUICK;
+  /** Stands for the image cache. */
+  readonly images = new Set<string>();
   readonly wire = new Wire();
   readonly database = new DatabaseSync(':memory:');
   readonly keyValues: Map<string, string>;
@@ -109,6 +111,10 @@ export class Phone {
       watchDevice: (listener) => {
         this.listener = listener;
         return () => (this.listener = undefined);
+      },
+      media: {
+        source: (path, pass) => ({ uri: url + path, headers: { Authorization: `Bearer ${pass}` } }),
+        clearCache: async () => this.images.clear(),
       },
       uuid: () => crypto.randomUUID(),
       timing,

@@ -5,7 +5,7 @@ import { NotReady } from '../../components/not-ready';
 import type { ScreenProps } from '../../components/routes';
 import { Screen } from '../../components/screen';
 import { useLoad } from '../../components/use-load';
-import { Avatar } from '../../ui/avatar';
+import { Avatar } from '../../components/avatar';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Footer, ScrollBody } from '../../ui/frame';
@@ -24,7 +24,7 @@ import { TOTAL_STEPS } from './steps';
 export const PendingScreen = observer(function PendingScreen({
   navigation,
 }: ScreenProps<'Pending'>) {
-  const { id, displayName } = useAccount().me;
+  const { id, displayName, photoUrl } = useAccount().me;
   return (
     <Screen
       kind="root"
@@ -35,7 +35,7 @@ export const PendingScreen = observer(function PendingScreen({
       footer={
         <Footer>
           <Inline gap="md">
-            <Avatar person={{ id, displayName: displayName ?? '' }} size="sm" />
+            <Avatar person={{ id, displayName: displayName ?? '', photoUrl }} size="sm" />
             <Stack grow>
               <Text variant="label" numberOfLines={1}>
                 {displayName}

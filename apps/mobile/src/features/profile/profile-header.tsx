@@ -6,7 +6,7 @@ import { RelationButtons } from '../../components/relation-buttons';
 import { useNavigator } from '../../components/routes';
 import { counted, levelName } from '../../components/wording';
 import type { PersonModel } from '../../stores/app';
-import { Avatar } from '../../ui/avatar';
+import { Avatar } from '../../components/avatar';
 import { Tag } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { BadgeCheck, GraduationCap, School, UsersRound, type Glyph } from '../../ui/glyphs';

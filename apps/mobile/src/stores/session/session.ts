@@ -4,6 +4,7 @@ import { runInAction } from 'mobx';
 import type { Platform } from '../../platform/platform';
 import { createQueue } from '../../platform/queue';
 import { Account } from '../account';
+import { MEDIA_PASS_KEY } from '../media';
 import type { Network } from '../network';
 import { inBackground, isPassing } from '../shared/failures';
 import { makeStore } from '../shared/make-store';
@@ -97,6 +98,7 @@ export class Session {
     return this.inTurn(async () => {
       // Clears up after a sign-out that was cut short, or made in a tab without the database.
       await (await this.platform.openStore()).eraseAllButOutboxes();
+      await this.forgetMedia();
       await this.vault.begin(signedIn);
       await this.followVault();
     });
@@ -114,10 +116,17 @@ export class Session {
       await account.close();
       const store = await this.platform.openStore();
       await (stored ? store.eraseAllButOutboxes() : store.eraseAccount(account.me.id));
+      await this.forgetMedia();
     }
     // The iOS keychain outlives the app, so tokens alone do not make a sign-in.
     const me = await this.vault.me();
     if (stored?.tokens && stored.userId === me?.id) await this.open(me, stored.tokens.accessToken);
+  }
+
+  /** Phones are shared, so the photos that one student saw must not wait for the next. */
+  private async forgetMedia(): Promise<void> {
+    await this.platform.secrets.set(MEDIA_PASS_KEY, null);
+    inBackground(this.platform.media.clearCache());
   }
 
   private async open(me: Me, accessToken: string): Promise<void> {

@@ -1,18 +1,20 @@
 import { radius, size as sizes, tints } from '@coursemate/design';
 import { StyleSheet, View } from 'react-native';
-import { UserRound } from './glyphs';
-import { initialsOf } from './initials';
-import { Text } from './text';
-import { useScheme } from './theme';
+import { UserRound } from '../ui/glyphs';
+import { initialsOf } from '../ui/initials';
+import { Text } from '../ui/text';
+import { useScheme } from '../ui/theme';
+import { ServerImage } from './media/server-image';
 
 const TYPE = { sm: 'caption', md: 'label', lg: 'display' } as const;
 
 interface AvatarProps {
   /** Null for someone who is no longer here. */
-  person: { id: string; displayName: string } | null;
+  person: { id: string; displayName: string; photoUrl?: string | null } | null;
   size?: keyof typeof sizes.avatar;
 }
 
+/** A student's photo, over initials that show until it has come. */
 export function Avatar({ person, size = 'md' }: AvatarProps) {
   const choices = tints[useScheme()];
   const place = Number.parseInt(person?.id.slice(-4) ?? '0', 16) % choices.length;
@@ -36,11 +38,17 @@ export function Avatar({ person, size = 'md' }: AvatarProps) {
       ) : (
         <UserRound size={side / 2} color={ink} />
       )}
+      {person?.photoUrl ? <ServerImage path={person.photoUrl} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
   initials: { fontWeight: '600', userSelect: 'none' },
 });

@@ -1,0 +1,73 @@
+import { observable, runInAction } from 'mobx';
+import type { MediaSource } from '../platform/platform';
+import { fromJson } from './shared/json';
+import { makeStore } from './shared/make-store';
+import type { Scope } from './shared/scope';
+import { SyncTask } from './shared/sync-task';
+
+export const MEDIA_PASS_KEY = 'mediaPass';
+
+interface StoredPass {
+  userId: string;
+  token: string;
+}
+
+/** How this student's photos and videos are fetched, and which of them have been asked for. */
+export class Media {
+  /** The video that was started last, so that two never play at once. */
+  playingId: string | undefined = undefined;
+  private pass: string | undefined = undefined;
+  /** Counts the passes fetched since launch. A file that failed is tried again after each. */
+  renewals = 0;
+  private readonly wanted = observable.set<string>();
+  private readonly scope: Scope;
+  private readonly fetchPass: SyncTask;
+
+  constructor(scope: Scope) {
+    const { api, platform, userId } = scope;
+    this.scope = scope;
+    this.fetchPass = new SyncTask(scope, async () => {
+      const { token } = await api.getMediaPass();
+      runInAction(() => {
+        this.pass = token;
+        this.renewals += 1;
+      });
+      await platform.secrets.set(MEDIA_PASS_KEY, JSON.stringify({ userId, token }));
+    });
+    makeStore(this);
+  }
+
+  /** Undefined until there is a pass, since the server would refuse the request. */
+  sourceOf(path: string): MediaSource | undefined {
+    return this.pass === undefined ? undefined : this.scope.platform.media.source(path, this.pass);
+  }
+
+  async restore(): Promise<void> {
+    const stored = fromJson<StoredPass>(await this.scope.platform.secrets.get(MEDIA_PASS_KEY));
+    if (stored?.userId === this.scope.userId) runInAction(() => (this.pass = stored.token));
+  }
+
+  /** Call before showing a file. A pass is kept, as a browser's cached photos are tied to it. */
+  async prepare(): Promise<void> {
+    if (this.pass === undefined && !this.fetchPass.running) await this.fetchPass.run();
+  }
+
+  /** Call when a file fails online: a browser may have dropped the cookie. Acts once per launch. */
+  async recover(): Promise<void> {
+    if (this.renewals > 0 || this.fetchPass.running || !this.scope.network.online) return;
+    await this.fetchPass.run();
+  }
+
+  /** Whether a file was tapped or has already been shown, so Data saver need not hold it back. */
+  isWanted(path: string): boolean {
+    return this.wanted.has(path);
+  }
+
+  want(path: string): void {
+    this.wanted.add(path);
+  }
+
+  play(id: string): void {
+    this.playingId = id;
+  }
+}
