@@ -24,15 +24,23 @@ export default {
     // Cached chats belong to one sign-in on one phone, so they stay out of cloud backups.
     allowBackup: false,
     blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
+      // The phone's own camera app records the sound.
+      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-NG' },
   experiments: { baseUrl: APP_PATH },
   plugins: [
+    [
+      'expo-image-picker',
+      {
+        photosPermission: `${PRODUCT_NAME} uploads only the photos and videos that you choose for a post or your profile.`,
+        cameraPermission: `${PRODUCT_NAME} uses the camera when you take a photo or a video for a post or your profile.`,
+        microphonePermission: `${PRODUCT_NAME} uses the microphone only while you record a video for a post.`,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

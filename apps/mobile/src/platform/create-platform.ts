@@ -1,6 +1,8 @@
 import { apiAddress } from './api-address';
 import { deviceMedia } from './device-media';
 import { createHttp } from './http';
+import { files } from './media/files';
+import { picker } from './media/picker';
 import type { Platform } from './platform';
 import { preferences, secrets } from './storage/key-values';
 import type { LocalStore } from './storage/local-store';
@@ -19,6 +21,8 @@ export function createPlatform(): Platform {
     secrets,
     preferences,
     openStore: () => (store ??= openLocalStore()),
+    picker,
+    files,
     watchDevice,
     media: deviceMedia(address),
     uuid,

@@ -1,4 +1,6 @@
 import type { AxiosInstance } from 'axios';
+import type { FileStore } from './media/file-store';
+import type { MediaPicker } from './media/media-picker';
 import type { KeyValue, LocalStore } from './storage/local-store';
 import type { Timing } from './timing';
 import type { ChatTransport, TransportOwner } from './transport/chat-transport';
@@ -32,6 +34,8 @@ export interface Platform {
   preferences: KeyValue;
   /** Always the same store. Not called until someone is signed in. */
   openStore(): Promise<LocalStore>;
+  picker: MediaPicker;
+  files: FileStore;
   /** Returns a function that stops watching. */
   watchDevice(listener: DeviceListener): () => void;
   media: DeviceMedia;

@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { TermsScreen } from '../features/auth/terms-screen';
 import { ConversationScreen } from '../features/chat/conversation-screen';
 import { NewChatScreen } from '../features/chat/new-chat-screen';
-import { CreatePostScreen } from '../features/feed/create-post-screen';
-import { PostScreen } from '../features/feed/post-screen';
+import { CreatePostScreen } from '../features/compose/create-post-screen';
+import { PhotosScreen } from '../features/post/photos-screen';
+import { PostScreen } from '../features/post/post-screen';
+import { QuizScreen } from '../features/post/quiz-screen';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
 import { PendingScreen } from '../features/onboarding/pending-screen';
 import { SchoolEmailScreen } from '../features/onboarding/school-email-screen';
@@ -60,6 +62,12 @@ function Verified({ link }: { link: IncomingLink }) {
           options={{ presentation: 'fullScreenModal' }}
         />
         <Stack.Screen name="Post" component={PostScreen} />
+        <Stack.Screen
+          name="Photos"
+          component={PhotosScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
         <Stack.Screen name="FindStudents" component={FindStudentsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -1,4 +1,4 @@
-import type { Me, ProfileFields, ServerEvent } from '@coursemate/contract';
+import type { Me, ProfileChanges, ServerEvent } from '@coursemate/contract';
 import { ApiError, createClient } from '@coursemate/contract/client';
 import { reaction } from 'mobx';
 import { withCredentials, type Credentials } from '../platform/http';
@@ -6,6 +6,7 @@ import type { Platform } from '../platform/platform';
 import type { LocalStore } from '../platform/storage/local-store';
 import { Catalogue } from './catalogue';
 import { Chat } from './chat/chat';
+import { Composer } from './compose/composer';
 import { Drafts } from './drafts';
 import { Link } from './link';
 import { Media } from './media';
@@ -13,6 +14,7 @@ import type { Network } from './network';
 import { People } from './people';
 import type { PersonModel } from './person';
 import { Posts } from './posts';
+import { ProfilePhoto } from './profile-photo';
 import { Security } from './security';
 import { signedOutError } from './session/token-keeper';
 import { AccountStorage } from './shared/account-storage';
@@ -37,9 +39,11 @@ export class Account {
   me: Me;
   readonly catalogue: Catalogue;
   readonly chat: Chat;
+  readonly composer: Composer;
   readonly drafts: Drafts;
   readonly media: Media;
   readonly people: People;
+  readonly photo: ProfilePhoto;
   readonly posts: Posts;
   readonly security: Security;
   readonly verification: Verification;
@@ -74,6 +78,8 @@ export class Account {
     this.media = new Media(scope);
     this.people = new People(scope, (person) => this.connectionChanged(person));
     this.posts = new Posts(scope, this.people, this.drafts);
+    this.composer = new Composer(scope, this.drafts, this.posts);
+    this.photo = new ProfilePhoto(scope, this.drafts, (photoId) => this.updateProfile({ photoId }));
     this.chat = new Chat(scope, this.link, this.people, this.drafts);
     this.security = new Security(scope, (latest) => this.setMe(latest));
     this.verification = new Verification(scope, (latest) => this.setMe(latest));
@@ -82,10 +88,10 @@ export class Account {
 
   /** Whether signing out would lose a message or a draft. */
   get hasUnsent(): boolean {
-    return this.chat.unsentCount > 0 || this.drafts.hasWriting;
+    return this.chat.unsentCount > 0 || this.drafts.hasWriting || this.composer.hasContent;
   }
 
-  async updateProfile(body: Partial<ProfileFields>): Promise<void> {
+  async updateProfile(body: ProfileChanges): Promise<void> {
     const me = await this.scope.api.updateMe({ body });
     this.setMe(me);
     if (me.profileComplete) this.drafts.onboarding.clear();
@@ -100,6 +106,8 @@ export class Account {
   /** Reads what the first screen needs from storage, then starts to keep it up to date. */
   async open(): Promise<void> {
     await Promise.all([this.drafts.restore(), this.chat.restore(), this.media.restore()]);
+    this.composer.tray.open();
+    this.photo.open();
     const { network, signal } = this.scope;
     const options = { signal, fireImmediately: true };
     reaction(

@@ -11,6 +11,7 @@ import { makeStore } from './shared/make-store';
 export type { Account } from './account';
 export type { ConversationModel } from './chat/conversation';
 export type { MessageRow } from './chat/message-row';
+export type { CommentRow, Comments } from './comments';
 export type { Draft } from './drafts';
 export type { KnownPerson } from './people';
 export type { PersonModel } from './person';
@@ -21,6 +22,8 @@ export type { List } from './shared/paged-list';
 export type { Resource } from './shared/resource';
 export type { Search } from './shared/search';
 export type { LoadStatus } from './shared/sync-task';
+export type { Tray } from './uploads/tray';
+export type { Upload } from './uploads/upload';
 
 /**
  * The root of the app's state: `new AppStore(createPlatform())`, then `start()`. All that belongs

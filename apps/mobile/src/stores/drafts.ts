@@ -1,7 +1,9 @@
-import { isBlank, type Audience, type Institution, type ProfileFields } from '@coursemate/contract';
+import { isBlank, type Institution, type ProfileFields } from '@coursemate/contract';
 import { observable, runInAction } from 'mobx';
+import type { PostDraft } from './compose/post-draft';
 import type { AccountStorage } from './shared/account-storage';
 import type { Attempt } from './shared/request-key';
+import type { UploadRecord } from './uploads/upload';
 
 /** Something half written. Set it on every change: it survives a restart. */
 export interface Draft<Value> {
@@ -10,23 +12,26 @@ export interface Draft<Value> {
   clear(): void;
 }
 
-export interface PostDraft {
-  text: string;
-  audience: Audience;
-}
-
 export interface OnboardingDraft extends Partial<ProfileFields> {
   step?: number;
   /** The chosen school, so that its name and levels show without a search. */
   institution?: Institution;
 }
 
+export interface CommentDraft {
+  text: string;
+  attempt?: Attempt;
+}
+
 const MESSAGE = 'message/';
+const COMMENT = 'comment/';
 
 export class Drafts {
   /** Cleared when the post is made. */
-  readonly post = this.draft<PostDraft>('post');
+  readonly post = this.draft<Partial<PostDraft>>('post');
   readonly postAttempt = this.draft<Attempt>('postAttempt');
+  /** The name of the tray whose picker is open. */
+  readonly pickingFor = this.draft<string>('pickingFor');
   /** Cleared when the profile is complete. */
   readonly onboarding = this.draft<OnboardingDraft>('onboarding');
   private readonly values = observable.map<string, unknown>({}, { deep: false });
@@ -36,8 +41,9 @@ export class Drafts {
     this.storage = storage;
   }
 
-  /** Whether a post or a message is half written. */
+  /** Whether a post, a comment or a message is half written. */
   get hasWriting(): boolean {
+    if ([...this.values.keys()].some((key) => key.startsWith(COMMENT))) return true;
     const messages = [...this.values].filter(([key]) => key.startsWith(MESSAGE));
     const texts = [this.post.value?.text ?? '', ...messages.map(([, text]) => String(text))];
     return texts.some((text) => !isBlank(text));
@@ -45,6 +51,19 @@ export class Drafts {
 
   message(conversationId: string): Draft<string> {
     return this.draft(MESSAGE + conversationId);
+  }
+
+  comment(postId: string): Draft<CommentDraft> {
+    return this.draft(COMMENT + postId);
+  }
+
+  /** The option chosen for each question so far. */
+  quizAnswers(postId: string): Draft<number[]> {
+    return this.draft(`quizAnswers/${postId}`);
+  }
+
+  uploads(tray: string): Draft<UploadRecord[]> {
+    return this.draft(`uploads/${tray}`);
   }
 
   async restore(): Promise<void> {

@@ -7,6 +7,7 @@ import { createMemoryStore } from '../platform/storage/memory-store';
 import { openSqliteStore } from '../platform/storage/sqlite-store';
 import { TIMING, type Timing } from '../platform/timing';
 import { AppStore, type Account } from '../stores/app';
+import { Gallery } from './gallery';
 import { nodeSql } from './node-sql';
 import { deliverAll, Relay, type Meddler } from './relay';
 import { Wire } from './wire';
@@ -32,6 +33,7 @@ export class Phone {
   timing = QUICK;
   /** Stands for the image cache. */
   readonly images = new Set<string>();
+  readonly gallery = new Gallery();
   readonly wire = new Wire();
   readonly database = new DatabaseSync(':memory:');
   readonly keyValues: Map<string, string>;
@@ -108,6 +110,8 @@ export class Phone {
       secrets: keyValue(this.keyValues),
       preferences: keyValue(this.keyValues),
       openStore: () => store,
+      picker: this.gallery.picker,
+      files: this.gallery.files,
       watchDevice: (listener) => {
         this.listener = listener;
         return () => (this.listener = undefined);

@@ -48,7 +48,7 @@ export function Checkbox({ label, checked, onPress }: ChoiceProps) {
   );
 }
 
-function Tick({ checked, round }: { checked: boolean; round?: boolean }) {
+export function Tick({ checked, round }: { checked: boolean; round?: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.tick, round && styles.round, checked && styles.ticked]}>

@@ -9,13 +9,18 @@ import { themed } from './theme';
 
 export type TextFieldProps = InputProps & {
   label: string;
+  /** Where a heading or the placeholder already says it. */
+  hideLabel?: boolean;
   hint?: string;
   error?: string;
+  /** A control inside the field's left edge. */
+  leading?: ReactNode;
   /** A control inside the field's right edge. */
   trailing?: ReactNode;
 };
 
-export function TextField({ label, hint, error, trailing, style, ...input }: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { label, hideLabel, hint, error, leading, trailing, style, ...input } = props;
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   const noteId = useId();
@@ -23,11 +28,14 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
 
   return (
     <Stack gap="xs">
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+      {!hideLabel && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
       <View style={styles.box}>
         <View style={[styles.edge, isFocused && styles.focused, Boolean(error) && styles.wrong]} />
+        {leading}
         <Input
           aria-label={label}
           {...described}
@@ -37,7 +45,12 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.tall, style]}
+          style={[
+            styles.input,
+            input.multiline && styles.tall,
+            Boolean(leading) && styles.led,
+            style,
+          ]}
         />
         {trailing}
       </View>
@@ -67,5 +80,6 @@ const useStyles = themed((colors) => ({
   focused: { borderWidth: size.stroke.focus, borderColor: colors.action },
   wrong: { borderColor: colors.danger },
   input: { flex: 1, minHeight: size.control, paddingHorizontal: space.md, borderRadius: radius.md },
+  led: { paddingLeft: space.xs },
   tall: { minHeight: size.control * 2, paddingVertical: space.md },
 }));

@@ -23,6 +23,7 @@ import { LengthCounter } from '../../ui/length-counter';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { PhotoField } from './photo-field';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const account = useAccount();
@@ -62,6 +63,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         }
       >
         <ScrollBody>
+          <PhotoField />
           <FormText
             control={control}
             name="displayName"

@@ -99,6 +99,7 @@ export class Session {
       // Clears up after a sign-out that was cut short, or made in a tab without the database.
       await (await this.platform.openStore()).eraseAllButOutboxes();
       await this.forgetMedia();
+      await this.eraseFiles();
       await this.vault.begin(signedIn);
       await this.followVault();
     });
@@ -116,6 +117,7 @@ export class Session {
       await account.close();
       const store = await this.platform.openStore();
       await (stored ? store.eraseAllButOutboxes() : store.eraseAccount(account.me.id));
+      await this.eraseFiles();
       await this.forgetMedia();
     }
     // The iOS keychain outlives the app, so tokens alone do not make a sign-in.
@@ -127,6 +129,11 @@ export class Session {
   private async forgetMedia(): Promise<void> {
     await this.platform.secrets.set(MEDIA_PASS_KEY, null);
     inBackground(this.platform.media.clearCache());
+  }
+
+  /** A browser that refuses storage has kept no files, and must still sign in and out. */
+  private eraseFiles(): Promise<void> {
+    return this.platform.files.eraseAll().catch(console.error);
   }
 
   private async open(me: Me, accessToken: string): Promise<void> {

@@ -6,6 +6,11 @@ export function failedWith(error: unknown, status: number): boolean {
 
 export const isUnreachable = (error: unknown) => failedWith(error, 0);
 export const isGone = (error: unknown) => failedWith(error, 404);
+export const hasExpired = (error: unknown) =>
+  error instanceof ApiError && error.code === 'link_expired';
+
+export const refusesField = (error: unknown, field: string) =>
+  error instanceof ApiError && field in error.fields;
 
 /** Whether the same call may well succeed later. */
 export function isPassing(error: unknown): boolean {

@@ -1,0 +1,12 @@
+/** Copies of picked files, which outlive a restart. They belong to whoever is signed in. */
+export interface FileStore {
+  /** The size in bytes of a file that has just been picked. */
+  measure(uri: string): Promise<number>;
+  keep(key: string, uri: string): Promise<void>;
+  /** Reads no more of the file than it returns. */
+  read(key: string, offset: number, length: number): Promise<ArrayBuffer>;
+  /** Where an image or a player can load the file from. */
+  address(key: string): Promise<string>;
+  remove(key: string): Promise<void>;
+  eraseAll(): Promise<void>;
+}

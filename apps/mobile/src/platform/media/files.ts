@@ -1,0 +1,33 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type { FileStore } from './file-store';
+
+// Not the cache, which a phone that is short of room empties.
+const folder = () => new Directory(Paths.document, 'uploads');
+const kept = (key: string) => new File(folder(), key);
+
+async function erase(entry: File | Directory): Promise<void> {
+  if (entry.exists) entry.delete();
+}
+
+export const files: FileStore = {
+  measure: async (uri) => new File(uri).size,
+  async keep(key, uri) {
+    folder().create({ idempotent: true });
+    // The picker's file is already our own copy, and a second one may not fit.
+    await new File(uri).move(kept(key));
+  },
+  async read(key, offset, length) {
+    // `File.slice` would load the whole file first.
+    const handle = kept(key).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      // Copied, because axios sends the whole buffer behind a view.
+      return (await handle.readBytes(length)).slice().buffer;
+    } finally {
+      handle.close();
+    }
+  },
+  address: async (key) => kept(key).uri,
+  remove: (key) => erase(kept(key)),
+  eraseAll: () => erase(folder()),
+};

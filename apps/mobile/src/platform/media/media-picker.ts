@@ -1,0 +1,23 @@
+import type { MediaKind } from '@coursemate/contract';
+
+export interface PickedFile {
+  uri: string;
+  kind: MediaKind;
+  /** Of a video, where the device can tell. */
+  seconds?: number;
+}
+
+export type Source = 'gallery' | 'camera' | 'videoCamera';
+
+export interface PickRequest {
+  source: Source;
+  most: number;
+  allowVideo: boolean;
+}
+
+export interface MediaPicker {
+  /** Photos come back shrunk. The list is empty if the student backed out. */
+  pick(request: PickRequest): Promise<PickedFile[] | 'denied'>;
+  /** What was picked while Android had closed the app to make room for the camera. */
+  recover(): Promise<PickedFile[]>;
+}

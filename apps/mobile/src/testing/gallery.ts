@@ -1,0 +1,36 @@
+import type { MediaKind } from '@coursemate/contract';
+import type { FileStore } from '../platform/media/file-store';
+import type { MediaPicker, PickedFile } from '../platform/media/media-picker';
+
+/** The picker and the kept files of a test's phone. */
+export class Gallery {
+  readonly kept = new Map<string, Uint8Array>();
+  /** The length of every read. */
+  readonly reads: number[] = [];
+  private readonly originals = new Map<string, Uint8Array>();
+  private chosen: PickedFile[] = [];
+
+  /** Adds to what the student chooses when the picker next opens. */
+  choose(bytes: Uint8Array, kind: MediaKind = 'image', seconds?: number): void {
+    const uri = `picked/${this.originals.size}`;
+    this.originals.set(uri, bytes);
+    this.chosen.push({ uri, kind, seconds });
+  }
+
+  readonly picker: MediaPicker = {
+    pick: async () => this.chosen.splice(0),
+    recover: async () => this.chosen.splice(0),
+  };
+
+  readonly files: FileStore = {
+    measure: async (uri) => this.originals.get(uri)!.length,
+    keep: async (key, uri) => void this.kept.set(key, this.originals.get(uri)!),
+    read: async (key, offset, length) => {
+      this.reads.push(length);
+      return new Uint8Array(this.kept.get(key)!.subarray(offset, offset + length)).buffer;
+    },
+    address: async (key) => key,
+    remove: async (key) => void this.kept.delete(key),
+    eraseAll: async () => this.kept.clear(),
+  };
+}
