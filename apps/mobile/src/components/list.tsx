@@ -12,6 +12,7 @@ import type { SkeletonShape } from '../ui/skeleton';
 import { Spinner } from '../ui/spinner';
 import { useColors } from '../ui/theme';
 import { useApp } from './app-context';
+import { Placed, useViewport } from './in-view';
 import { NotReady, type Loadable } from './not-ready';
 import { useCommand } from './use-command';
 import { useLoad } from './use-load';
@@ -27,7 +28,8 @@ interface ListProps<Item> {
   source: Source;
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
-  empty: EmptyStateProps;
+  /** An element, where the list is only a part of the screen and a picture would be too much. */
+  empty: EmptyStateProps | ReactElement;
   shape?: SkeletonShape;
   header?: ReactElement;
   /** For a screen that shows more than the list. */
@@ -42,9 +44,11 @@ export const List = observer(function List<Item extends { id: string }>(props: L
   const { online } = useApp();
   const colors = useColors();
   const pull = useCommand();
+  const viewport = useViewport();
   useLoad(source);
 
   const refresh = () => pull.run(props.onRefresh ?? (() => source.refresh()));
+  const nothing = 'glyph' in empty ? <EmptyState {...empty} /> : empty;
   const loadMore = () => void source.loadMore?.();
 
   return (
@@ -59,7 +63,12 @@ export const List = observer(function List<Item extends { id: string }>(props: L
         data={items}
         CellRendererComponent={ListCell}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => renderItem(item)}
+        {...viewport.listProps}
+        renderItem={({ item, index }) => (
+          <Placed viewport={viewport} place={index}>
+            {renderItem(item)}
+          </Placed>
+        )}
         // These lists grow at the top, where what is new should be seen.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -76,13 +85,17 @@ export const List = observer(function List<Item extends { id: string }>(props: L
             />
           )
         }
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          status === 'ready' ? (
-            <EmptyState {...empty} />
-          ) : (
-            <NotReady source={source} shape={shape} />
+        ListHeaderComponent={
+          header && (
+            <View onLayout={viewport.onHeaderLayout}>
+              <Placed viewport={viewport} place="header">
+                {header}
+              </Placed>
+            </View>
           )
+        }
+        ListEmptyComponent={
+          status === 'ready' ? nothing : <NotReady source={source} shape={shape} />
         }
         ListFooterComponent={<MoreToCome busy={loadingMore} error={moreError} onRetry={loadMore} />}
       />

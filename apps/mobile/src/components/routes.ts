@@ -21,6 +21,8 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CreatePost: undefined;
   Post: { id: string };
+  Photos: { id: string; number: number };
+  Quiz: { id: string };
   FindStudents: undefined;
   Profile: { id: string };
   EditProfile: undefined;

@@ -20,3 +20,11 @@ export function studyLine({ school, level, courseName }: Person): string {
 export function counted(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** "5 minutes left", "23 hours left", "3 days left" */
+export function timeLeft(until: string, now: number): string {
+  const minutes = Math.max(1, Math.ceil((Date.parse(until) - now) / 60_000));
+  if (minutes < 60) return `${counted(minutes, 'minute')} left`;
+  const hours = Math.round(minutes / 60);
+  return `${hours < 24 ? counted(hours, 'hour') : counted(Math.round(hours / 24), 'day')} left`;
+}

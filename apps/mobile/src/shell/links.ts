@@ -28,6 +28,8 @@ export const VERIFIED_PATHS: Paths = {
     Tabs: { screens: { Feed: '', Chats: 'chats', Me: 'me' } },
     CreatePost: 'posts/new',
     Post: 'posts/:id',
+    Photos: { path: 'posts/:id/photos/:number', parse: { number: Number } },
+    Quiz: 'posts/:id/quiz',
     FindStudents: 'students',
     Profile: 'students/:id',
     EditProfile: 'me/edit',

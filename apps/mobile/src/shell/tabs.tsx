@@ -47,7 +47,8 @@ interface RailProps {
 
 function BesideRail({ state, children }: RailProps) {
   const styles = useStyles();
-  const isWide = useIsWide();
+  const fillsWindow = state.routes[state.index]?.name === 'Photos';
+  const isWide = useIsWide() && !fillsWindow;
   const navigation = useNavigator();
   const [tabs] = state.routes;
 

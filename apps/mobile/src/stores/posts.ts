@@ -1,10 +1,12 @@
 import { PAGE_SIZE, type NewPost, type Page, type Post } from '@coursemate/contract';
+import { reaction } from 'mobx';
+import { Comments } from './comments';
 import type { Drafts } from './drafts';
 import type { People } from './people';
 import { PostModel } from './post';
 import { isGone } from './shared/failures';
 import { Lookup } from './shared/lookup';
-import { now, type Moment } from './shared/moment';
+import { FROM_CACHE, now, type Moment } from './shared/moment';
 import { PagedList, type List } from './shared/paged-list';
 import { nextAttempt } from './shared/request-key';
 import type { Scope } from './shared/scope';
@@ -15,6 +17,9 @@ const FEED_FRESH_MS = 60_000;
 export class Posts {
   /** The Network feed. */
   readonly feed: List<PostModel>;
+  readonly trending: List<PostModel>;
+  private readonly kept = new Set<string>();
+  private readonly comments = new Map<string, Comments>();
   private readonly byId = new Map<string, PostModel>();
   private readonly byAuthor = new Map<string, List<PostModel>>();
   private readonly scope: Scope;
@@ -27,6 +32,8 @@ export class Posts {
     this.drafts = drafts;
     const fetch = (cursor?: string) => scope.api.getNetworkFeed({ query: { cursor } });
     this.feed = this.listOf('feed/network', fetch, FEED_FRESH_MS);
+    const trending = (cursor?: string) => scope.api.getTrendingFeed({ query: { cursor } });
+    this.trending = this.listOf('feed/trending', trending, FEED_FRESH_MS);
   }
 
   /** The posts on a student's profile. */
@@ -40,17 +47,32 @@ export class Posts {
     return list;
   }
 
-  /** One post, for its own screen to keep. */
+  /** One post, for its own screen to keep. Once opened, it can be read offline. */
   lookUp(id: string): Lookup<PostModel> {
-    return new Lookup(this.scope, this.byId.get(id), async () => {
+    const { api, storage } = this.scope;
+    const fetch = async () => {
       const asOf = now();
+      const known = this.byId.get(id);
+      if (known) this.keep(known);
       try {
-        return this.adopt(await this.scope.api.getPost({ params: { id } }), asOf);
+        return this.keep(this.adopt(await api.getPost({ params: { id } }), asOf));
       } catch (error) {
-        if (isGone(error)) this.byId.get(id)?.markGone(asOf);
+        if (isGone(error)) known?.markGone(asOf);
         throw error;
       }
+    };
+    return new Lookup(this.scope, this.byId.get(id), fetch, async () => {
+      const cached = await storage.get<Post>('cache', `post/${id}`);
+      return cached && this.adopt(cached, FROM_CACHE);
     });
+  }
+
+  commentsOn(post: PostModel): Comments {
+    const comments =
+      this.comments.get(post.id) ??
+      new Comments(this.scope, this.people, post, this.drafts.comment(post.id));
+    this.comments.set(post.id, comments);
+    return comments;
   }
 
   /** Safe to call again after a failure, even after a restart. Success clears `drafts.post`. */
@@ -75,9 +97,22 @@ export class Posts {
 
   private adopt(data: Post, asOf: Moment): PostModel {
     const author = this.people.adopt(data.author, asOf);
-    const post = this.byId.get(data.id) ?? new PostModel(data, author);
+    const post = this.byId.get(data.id) ?? new PostModel(this.scope, data, author);
     this.byId.set(post.id, post);
     post.update(data, asOf);
+    return post;
+  }
+
+  /** From now on the cache follows this post. */
+  private keep(post: PostModel): PostModel {
+    if (this.kept.has(post.id)) return post;
+    this.kept.add(post.id);
+    const { storage, signal } = this.scope;
+    reaction(
+      () => (post.gone ? undefined : post.snapshot),
+      (snapshot) => storage.save('cache', `post/${post.id}`, snapshot),
+      { signal, fireImmediately: true },
+    );
     return post;
   }
 
@@ -94,7 +129,7 @@ export class Posts {
       cache: {
         key,
         size: PAGE_SIZE.posts,
-        toData: ({ data, author }) => ({ ...data, author: author.summary }),
+        toData: (post) => post.snapshot,
       },
     });
   }

@@ -81,7 +81,7 @@ export function IconButton(props: IconButtonProps) {
       pressedStyle={filled ? styles.pressed : undefined}
     >
       {busy ? (
-        <Spinner />
+        <Spinner color={filled ? 'onAction' : undefined} />
       ) : (
         <Icon
           glyph={glyph}

@@ -14,14 +14,22 @@ interface MenuRowProps {
   danger?: boolean;
   /** Takes the place of the chevron; null for none. */
   trailing?: ReactNode;
+  /** Makes the row a switch. */
+  checked?: boolean;
   onPress: () => void;
 }
 
 /** A full-width row that leads somewhere, or picks something. */
-export function MenuRow({ label, detail, glyph, danger, trailing, onPress }: MenuRowProps) {
+export function MenuRow(props: MenuRowProps) {
+  const { label, detail, glyph, danger, trailing, checked, onPress } = props;
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable
+      role={checked === undefined ? 'button' : 'switch'}
+      aria-checked={checked}
+      onPress={onPress}
+      style={styles.row}
+    >
       {glyph && <Icon glyph={glyph} size="lg" color={danger ? 'danger' : 'textMuted'} />}
       <Stack grow>
         <Text color={danger ? 'danger' : 'text'}>{label}</Text>

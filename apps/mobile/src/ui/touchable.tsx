@@ -25,7 +25,7 @@ export function Touchable({
     event.preventDefault();
     onPress();
   };
-  const isTickedWithSpace = Platform.OS === 'web' && (role === 'checkbox' || role === 'radio');
+  const isTickedWithSpace = Platform.OS === 'web' && ['checkbox', 'radio', 'switch'].includes(role);
 
   return (
     <Pressable

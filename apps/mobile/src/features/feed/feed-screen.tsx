@@ -1,35 +1,79 @@
 import { PRODUCT_NAME } from '@coursemate/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAccount } from '../../components/app-context';
 import { List, RefreshButton } from '../../components/list';
-import { PostCard } from '../../components/post-card';
+import { PostCard } from '../../components/post/post-card';
 import { useNavigator } from '../../components/routes';
 import { Screen } from '../../components/screen';
 import type { PostModel } from '../../stores/app';
 import { IconButton } from '../../ui/button';
-import { Search, UsersRound } from '../../ui/glyphs';
+import { Search, TrendingUp, UsersRound } from '../../ui/glyphs';
+import { Segments } from '../../ui/segments';
 import { Text } from '../../ui/text';
+import { useToast } from '../../ui/toast';
+
+const SEGMENTS = [
+  { key: 'feed', label: 'Network' },
+  { key: 'trending', label: 'Trending' },
+] as const;
 
 export const FeedScreen = observer(function FeedScreen() {
-  const { me, posts } = useAccount();
+  const { posts } = useAccount();
   const navigation = useNavigator();
   const list = useRef<FlashListRef<PostModel>>(null);
   useScrollToTop(list);
 
-  const { items } = posts.feed;
-  const myNewestId = items[0]?.author.id === me.id ? items[0].id : undefined;
+  const toast = useToast();
+  const [segment, setSegment] = useState<'feed' | 'trending'>('feed');
+  const source = posts[segment];
+
   useEffect(() => {
-    if (myNewestId) list.current?.scrollToTop();
-  }, [myNewestId]);
+    const showTop = () => list.current?.scrollToTop();
+    const stops = [
+      reaction(
+        () => posts.feed.justAdded,
+        (mine) => {
+          if (!mine) return;
+          setSegment('feed');
+          showTop();
+        },
+      ),
+      reaction(
+        () => posts.trending.restarts,
+        () => {
+          showTop();
+          toast('Trending has changed, so it starts again from the top.');
+        },
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [posts, toast]);
 
   async function refresh() {
     list.current?.scrollToTop();
-    await posts.feed.refresh();
+    await source.refresh();
   }
   const findStudents = () => navigation.navigate('FindStudents');
+
+  const empty = {
+    feed: {
+      glyph: UsersRound,
+      title: 'Your feed starts with your people',
+      message:
+        'Posts from you and your connections show here. Start with the students in your class.',
+      action: { label: 'Find your coursemates', onPress: findStudents },
+    },
+    trending: {
+      glyph: TrendingUp,
+      title: 'Nothing is trending yet',
+      message: 'The Public posts that students liked and talked about this week show here.',
+      action: { label: 'Write a post', onPress: () => navigation.navigate('CreatePost') },
+    },
+  };
 
   return (
     <Screen
@@ -47,19 +91,15 @@ export const FeedScreen = observer(function FeedScreen() {
         </>
       }
     >
+      <Segments segments={SEGMENTS} current={segment} onSelect={setSegment} />
       <List
+        key={segment}
         listRef={list}
-        source={posts.feed}
-        items={items}
+        source={source}
+        items={source.items}
         shape="posts"
         renderItem={(post) => <PostCard post={post} />}
-        empty={{
-          glyph: UsersRound,
-          title: 'Your feed starts with your people',
-          message:
-            'Posts from you and your connections show here. Start with the students in your class.',
-          action: { label: 'Find your coursemates', onPress: findStudents },
-        }}
+        empty={empty[segment]}
       />
     </Screen>
   );

@@ -6,7 +6,6 @@ import { RelationButtons } from '../../components/relation-buttons';
 import { useNavigator } from '../../components/routes';
 import { counted, levelName } from '../../components/wording';
 import type { PersonModel } from '../../stores/app';
-import { Avatar } from '../../components/avatar';
 import { Tag } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { BadgeCheck, GraduationCap, School, UsersRound, type Glyph } from '../../ui/glyphs';
@@ -15,6 +14,7 @@ import { Notice } from '../../ui/notice';
 import { Inline, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
+import { ProfilePhoto } from './profile-photo';
 
 export const ProfileHeader = observer(function ProfileHeader(props: {
   person: PersonModel;
@@ -29,7 +29,7 @@ export const ProfileHeader = observer(function ProfileHeader(props: {
       {isMe && <WaitingRequests />}
       <Stack gap="lg" style={styles.header}>
         <Inline gap="lg">
-          <Avatar person={profile} size="lg" />
+          <ProfilePhoto person={profile} />
           <Stack grow gap="xs">
             <Text variant="title" role="heading">
               {profile.displayName}

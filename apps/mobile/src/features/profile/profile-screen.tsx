@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useAccount } from '../../components/app-context';
 import { List, RefreshButton } from '../../components/list';
 import { NotReady } from '../../components/not-ready';
-import { PostCard } from '../../components/post-card';
+import { PostCard } from '../../components/post/post-card';
 import { useNavigator, type ScreenProps } from '../../components/routes';
 import { Screen } from '../../components/screen';
 import { useLoad } from '../../components/use-load';

@@ -6,6 +6,7 @@ import { useSignOut } from '../../components/use-sign-out';
 import { ScrollBody } from '../../ui/frame';
 import { AtSign, KeyRound, LogOut, ScrollText } from '../../ui/glyphs';
 import { MenuRow } from '../../ui/menu-row';
+import { DataSaverRow } from './data-saver-row';
 
 export const SettingsScreen = observer(function SettingsScreen({
   navigation,
@@ -15,6 +16,7 @@ export const SettingsScreen = observer(function SettingsScreen({
   return (
     <Screen title="Settings">
       <ScrollBody flush>
+        <DataSaverRow />
         <MenuRow
           glyph={AtSign}
           label="Sign-in address"

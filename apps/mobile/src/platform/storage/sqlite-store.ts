@@ -1,3 +1,4 @@
+import { MB } from '@coursemate/contract';
 import { createQueue } from '../queue';
 import type { Change, LocalStore } from './local-store';
 
@@ -18,6 +19,8 @@ const MIGRATIONS = [
      value text not null,
      primary key (account_id, shelf, key)
    )`,
+  // Posts that were cached before they had media and likes.
+  `delete from records where shelf = 'cache'`,
 ];
 
 async function migrate(sql: Sql): Promise<void> {
@@ -31,6 +34,16 @@ async function migrate(sql: Sql): Promise<void> {
 }
 
 const ON_SHELF = 'from records where account_id = ? and shelf = ?';
+
+const CACHE_BYTES = 5 * MB;
+
+/** A write gives its record the highest rowid, so what was fetched longest ago goes first. */
+const TRIM_CACHE = `delete from records where rowid in (
+  select rowid from (
+    select rowid, sum(octet_length(value)) over (order by rowid desc) as bytes
+    from records where shelf = 'cache'
+  ) where bytes > ${CACHE_BYTES}
+)`;
 
 export async function openSqliteStore(sql: Sql): Promise<LocalStore> {
   // Phones are shared, so what is erased must not linger in the file's free pages.
@@ -60,6 +73,7 @@ export async function openSqliteStore(sql: Sql): Promise<LocalStore> {
       inTurn(() =>
         sql.withTransactionAsync(async () => {
           for (const change of changes) await apply(accountId, change);
+          if (changes.some(({ shelf }) => shelf === 'cache')) await sql.runAsync(TRIM_CACHE, []);
         }),
       ),
     eraseAccount: (accountId) => run('delete from records where account_id = ?', [accountId]),

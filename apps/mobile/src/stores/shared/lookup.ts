@@ -9,9 +9,18 @@ export class Lookup<Model> {
   value: Model | undefined;
   private readonly task: SyncTask;
 
-  constructor(scope: Scope, known: Model | undefined, fetch: () => Promise<Model>) {
+  constructor(
+    scope: Scope,
+    known: Model | undefined,
+    fetch: () => Promise<Model>,
+    restore?: () => Promise<Model | undefined>,
+  ) {
     this.value = known;
     this.task = new SyncTask(scope, async () => {
+      if (restore && this.value === undefined) {
+        const cached = await restore();
+        runInAction(() => (this.value = cached));
+      }
       try {
         const found = await fetch();
         runInAction(() => (this.value = found));

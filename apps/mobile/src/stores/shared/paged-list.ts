@@ -1,6 +1,6 @@
 import type { Page } from '@coursemate/contract';
 import { reaction, runInAction } from 'mobx';
-import { describeFailure, isGone } from './failures';
+import { describeFailure, hasExpired, isGone } from './failures';
 import { makeStore } from './make-store';
 import { FROM_CACHE, now, type Moment } from './moment';
 import type { Scope } from './scope';
@@ -27,9 +27,11 @@ export class PagedList<Item extends { id: string }, Data = Item> {
   loadingMore = false;
   /** Why the next page did not come. `loadMore` tries again. */
   moreError: string | undefined = undefined;
+  /** How many times the server had forgotten the cursor, so that the list began again. */
+  restarts = 0;
 
   private loaded: Item[] | undefined = undefined;
-  private added: { item: Item; at: Moment }[] = [];
+  private added: { item: Item; at: Moment; atEnd?: boolean }[] = [];
   private cursor: string | null = null;
   private pages = 0;
   private fetchedAt = 0;
@@ -48,9 +50,16 @@ export class PagedList<Item extends { id: string }, Data = Item> {
   }
 
   get items(): Item[] {
-    const all = [...this.added.map(({ item }) => item), ...(this.loaded ?? [])];
+    const added = (atEnd?: boolean) =>
+      this.added.filter((entry) => entry.atEnd === atEnd).map(({ item }) => item);
+    const all = [...added(), ...(this.loaded ?? []), ...added(true)];
     const unique = new Map(all.map((item) => [item.id, item]));
     return [...unique.values()].filter((item) => this.source.belongs?.(item) ?? true);
+  }
+
+  /** What was prepended last, until a later first page takes over. */
+  get justAdded(): Item | undefined {
+    return this.added.find(({ atEnd }) => !atEnd)?.item;
   }
 
   /** `ready` with no items is the empty state. */
@@ -94,6 +103,7 @@ export class PagedList<Item extends { id: string }, Data = Item> {
       const page = await this.source.fetch(cursor);
       unlessRefreshed(() => this.show(page, asOf, this.loaded));
     } catch (error) {
+      if (hasExpired(error) && firstPageAsOf === this.firstPageAsOf) await this.restart();
       unlessRefreshed(() => {
         this.loadingMore = false;
         this.moreError = describeFailure(error);
@@ -106,10 +116,20 @@ export class PagedList<Item extends { id: string }, Data = Item> {
     this.added = [{ item, at: now() }, ...this.added];
   }
 
+  /** As `prepend`, for a list that runs from oldest to newest. */
+  append(item: Item): void {
+    this.added = [...this.added, { item, at: now(), atEnd: true }];
+  }
+
   /** The server's list changed. One that is unused, or scrolled far, waits for its next `load`. */
   invalidate(): void {
     this.outdatedAt = now();
     if (this.wanted && this.pages <= 1) void this.firstPage.run();
+  }
+
+  private async restart(): Promise<void> {
+    this.restarts += 1;
+    await this.firstPage.run();
   }
 
   private async fetchFirstPage(): Promise<void> {
