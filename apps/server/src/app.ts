@@ -22,14 +22,14 @@ import type { Config } from './platform/config.ts';
 import type { Context } from './platform/context.ts';
 import { migrate } from './platform/database/migrate.ts';
 import { openDatabase } from './platform/database/open.ts';
-import { findFfmpeg } from './platform/ffmpeg.ts';
+import { findFfmpeg, requireFfmpeg } from './platform/ffmpeg.ts';
 import { JobQueue } from './platform/job-queue.ts';
 import { createKeys } from './platform/keys.ts';
 import { createMailer } from './platform/mail.ts';
 import { RateLimits } from './platform/rate-limits.ts';
 import { loadSecret } from './platform/secret.ts';
 import { DiskStorage } from './platform/storage.ts';
-import { createSampleCampus } from './workflows/sample-campus/index.ts';
+import { createSampleCampus, refuseSampleCampus } from './workflows/sample-campus/index.ts';
 
 const jobs = [
   ...authJobs,
@@ -60,7 +60,6 @@ export interface App {
 export async function startApp({ config, clock, logger, print }: Surroundings): Promise<App> {
   await using opened = new AsyncDisposableStack();
 
-  const ffmpeg = await findFfmpeg(config);
   const secret = config.serverSecret ?? (await loadSecret(config.dataDir));
   const database = await openDatabase({ url: config.databaseUrl, dataDir: config.dataDir, logger });
   opened.defer(() => database.close());
@@ -79,7 +78,7 @@ export async function startApp({ config, clock, logger, print }: Surroundings): 
     jobs: new JobQueue(database, jobs, logger),
     mailer: createMailer(config, logger, print),
     storage: new DiskStorage(config.dataDir),
-    ffmpeg,
+    ffmpeg: await findFfmpeg(config),
     publicUrl: () => config.publicUrl ?? `http://${linkHost}:${port}`,
     afterCommit: (action) => action(),
   };
@@ -87,6 +86,10 @@ export async function startApp({ config, clock, logger, print }: Surroundings): 
   await context.jobs.open();
   await importInstitutions(context);
   if (config.sampleData) await createSampleCampus(context);
+  if (config.isProduction) {
+    await refuseSampleCampus(context);
+    requireFfmpeg(context.ffmpeg);
+  }
 
   const chat = createChat(context);
   const http = await createHttpServer(context, {

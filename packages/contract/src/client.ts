@@ -51,7 +51,7 @@ export class ApiError extends Error {
   }
 }
 
-const unreachable = () =>
+export const unreachable = () =>
   new ApiError(0, {
     code: 'unreachable',
     message: 'We could not reach the server. Check your connection and try again.',
@@ -96,7 +96,8 @@ async function send(http: AxiosInstance, route: Route, call: AnyCall = {}): Prom
     });
   if (route.transfer && !route.reply) return response;
   const { data } = response;
-  if (typeof data === 'string' && data !== '') throw unreachable();
+  const isOurs = route.reply ? typeof data === 'object' && data !== null : !data;
+  if (!isOurs) throw unreachable();
   return route.reply ? data : undefined;
 }
 

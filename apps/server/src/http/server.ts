@@ -9,7 +9,7 @@ import { MINUTE } from '../platform/clock.ts';
 import type { Context } from '../platform/context.ts';
 import { notFound } from '../platform/problem.ts';
 import { bindRoutes } from './bind-routes.ts';
-import { replyWithError } from './errors.ts';
+import { refuseMalformedHttp, replyWithError } from './errors.ts';
 import type { Handlers } from './handlers.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -60,6 +60,11 @@ export async function createHttpServer(context: Context, handlers: Handlers) {
     requestTimeout: 60 * MINUTE,
     connectionTimeout: 2 * MINUTE,
     frameworkErrors: replyWithError,
+    clientErrorHandler: refuseMalformedHttp,
+    // Some clients offer HTTP/2 by the same header, and expect an ordinary reply if it is declined.
+    http: {
+      shouldUpgradeCallback: ({ headers }) => headers.upgrade?.toLowerCase() === 'websocket',
+    },
   });
   server.setErrorHandler(replyWithError);
   server.setNotFoundHandler(() => {

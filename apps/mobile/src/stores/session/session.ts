@@ -97,6 +97,7 @@ export class Session {
     this.signUpAttempt = undefined;
     return this.inTurn(async () => {
       // Clears up after a sign-out that was cut short, or made in a tab without the database.
+      await this.finishErasing();
       await (await this.platform.openStore()).eraseAllButOutboxes();
       await this.forgetMedia();
       await this.eraseFiles();
@@ -120,6 +121,7 @@ export class Session {
       await this.eraseFiles();
       await this.forgetMedia();
     }
+    await this.finishErasing();
     // The iOS keychain outlives the app, so tokens alone do not make a sign-in.
     const me = await this.vault.me();
     if (stored?.tokens && stored.userId === me?.id) await this.open(me, stored.tokens.accessToken);
@@ -134,6 +136,14 @@ export class Session {
   /** A browser that refuses storage has kept no files, and must still sign in and out. */
   private eraseFiles(): Promise<void> {
     return this.platform.files.eraseAll().catch(console.error);
+  }
+
+  private async finishErasing(): Promise<void> {
+    const userId = await this.vault.toErase();
+    if (!userId) return;
+    const store = await this.platform.openStore();
+    await store.eraseAccount(userId);
+    if (store.isDurable) await this.vault.erased();
   }
 
   private async open(me: Me, accessToken: string): Promise<void> {
