@@ -99,3 +99,11 @@ test('a bad setting, a taken port and a data folder in use each stop start-up wi
   await expectOneLine((await installation()).run({ PORT: running.port }), /is taken.*PORT/);
   expect(await running.api.health()).toEqual({ status: 'ok' });
 });
+
+test('production does not start without ffmpeg', async () => {
+  const { run } = await installation();
+  await expectOneLine(
+    run({ NODE_ENV: 'production', FFMPEG_PATH: 'no-such-program' }),
+    /FFMPEG_PATH/,
+  );
+});

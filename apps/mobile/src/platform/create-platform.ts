@@ -1,5 +1,8 @@
 import { apiAddress } from './api-address';
+import { deviceMedia } from './device-media';
 import { createHttp } from './http';
+import { files } from './media/files';
+import { picker } from './media/picker';
 import type { Platform } from './platform';
 import { preferences, secrets } from './storage/key-values';
 import type { LocalStore } from './storage/local-store';
@@ -18,7 +21,10 @@ export function createPlatform(): Platform {
     secrets,
     preferences,
     openStore: () => (store ??= openLocalStore()),
+    picker,
+    files,
     watchDevice,
+    media: deviceMedia(address),
     uuid,
     timing: TIMING,
   };

@@ -1,4 +1,6 @@
 import type { AxiosInstance } from 'axios';
+import type { FileStore } from './media/file-store';
+import type { MediaPicker } from './media/media-picker';
 import type { KeyValue, LocalStore } from './storage/local-store';
 import type { Timing } from './timing';
 import type { ChatTransport, TransportOwner } from './transport/chat-transport';
@@ -11,6 +13,17 @@ export interface DeviceListener {
   onOtherTab(): void;
 }
 
+export interface MediaSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+export interface DeviceMedia {
+  /** How this device asks for a file on the API. */
+  source(path: string, pass: string): MediaSource;
+  clearCache(): Promise<void>;
+}
+
 /** All that the stores need from a device, so that they also run in plain Node. */
 export interface Platform {
   createHttp(): AxiosInstance;
@@ -21,8 +34,11 @@ export interface Platform {
   preferences: KeyValue;
   /** Always the same store. Not called until someone is signed in. */
   openStore(): Promise<LocalStore>;
+  picker: MediaPicker;
+  files: FileStore;
   /** Returns a function that stops watching. */
   watchDevice(listener: DeviceListener): () => void;
+  media: DeviceMedia;
   uuid(): string;
   timing: Timing;
 }

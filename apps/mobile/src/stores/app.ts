@@ -1,6 +1,6 @@
 import { BUNDLED_FLAGS, type Flags } from '@coursemate/contract';
 import { createClient, type Client } from '@coursemate/contract/client';
-import { reaction } from 'mobx';
+import { reaction, runInAction } from 'mobx';
 import type { Platform } from '../platform/platform';
 import { Network } from './network';
 import { Session } from './session/session';
@@ -11,6 +11,7 @@ import { makeStore } from './shared/make-store';
 export type { Account } from './account';
 export type { ConversationModel } from './chat/conversation';
 export type { MessageRow } from './chat/message-row';
+export type { CommentRow, Comments } from './comments';
 export type { Draft } from './drafts';
 export type { KnownPerson } from './people';
 export type { PersonModel } from './person';
@@ -21,6 +22,8 @@ export type { List } from './shared/paged-list';
 export type { Resource } from './shared/resource';
 export type { Search } from './shared/search';
 export type { LoadStatus } from './shared/sync-task';
+export type { Tray } from './uploads/tray';
+export type { Upload } from './uploads/upload';
 
 /**
  * The root of the app's state: `new AppStore(createPlatform())`, then `start()`. All that belongs
@@ -31,6 +34,8 @@ export type { LoadStatus } from './shared/sync-task';
  */
 export class AppStore {
   flags: Flags = BUNDLED_FLAGS;
+  /** Photos wait for a tap. It belongs to the device, so it outlasts a sign-out. */
+  dataSaver = false;
   readonly session: Session;
   private readonly platform: Platform;
   private readonly network: Network;
@@ -56,6 +61,11 @@ export class AppStore {
     return this.network.check();
   }
 
+  setDataSaver(on: boolean): Promise<void> {
+    this.dataSaver = on;
+    return this.platform.preferences.set('dataSaver', on ? 'on' : null);
+  }
+
   /** Resolves once `session.stage` is known. It never waits for the network. */
   async start(): Promise<void> {
     const { network, platform, session } = this;
@@ -67,6 +77,8 @@ export class AppStore {
       }),
     ];
     const cachedFlags = platform.preferences.get('flags').catch(() => null);
+    const dataSaver = await platform.preferences.get('dataSaver').catch(() => null);
+    runInAction(() => (this.dataSaver = dataSaver !== null));
     this.setFlags(fromJson(await cachedFlags));
     this.disposers.push(
       reaction(

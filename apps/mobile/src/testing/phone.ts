@@ -7,6 +7,7 @@ import { createMemoryStore } from '../platform/storage/memory-store';
 import { openSqliteStore } from '../platform/storage/sqlite-store';
 import { TIMING, type Timing } from '../platform/timing';
 import { AppStore, type Account } from '../stores/app';
+import { Gallery } from './gallery';
 import { nodeSql } from './node-sql';
 import { deliverAll, Relay, type Meddler } from './relay';
 import { Wire } from './wire';
@@ -30,6 +31,9 @@ export class Phone {
   relay: Relay | undefined;
   meddle = deliverAll;
   timing = QUICK;
+  /** Stands for the image cache. */
+  readonly images = new Set<string>();
+  readonly gallery = new Gallery();
   readonly wire = new Wire();
   readonly database = new DatabaseSync(':memory:');
   readonly keyValues: Map<string, string>;
@@ -106,9 +110,15 @@ export class Phone {
       secrets: keyValue(this.keyValues),
       preferences: keyValue(this.keyValues),
       openStore: () => store,
+      picker: this.gallery.picker,
+      files: this.gallery.files,
       watchDevice: (listener) => {
         this.listener = listener;
         return () => (this.listener = undefined);
+      },
+      media: {
+        source: (path, pass) => ({ uri: url + path, headers: { Authorization: `Bearer ${pass}` } }),
+        clearCache: async () => this.images.clear(),
       },
       uuid: () => crypto.randomUUID(),
       timing,

@@ -1,5 +1,5 @@
 import type { Socket } from 'node:net';
-import { MAX_BODY_BYTES } from '@coursemate/contract';
+import { ERROR_CODE_HEADER, MAX_BODY_BYTES, MB } from '@coursemate/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { errorCode, isDatabaseUnavailable } from '../platform/database/errors.ts';
@@ -19,7 +19,7 @@ function toProblem(error: unknown): Problem {
   if (!refusal) return new Problem('server_error', 'Something went wrong on our side. Try again.');
 
   if (refusal.statusCode === 413) {
-    const most = `${MAX_BODY_BYTES / 2 ** 20} MB`;
+    const most = `${MAX_BODY_BYTES / MB} MB`;
     return fieldProblem('body', `That is too large. A request can be ${most}.`, 'too_large');
   }
   if (refusal.statusCode === 415) {
@@ -34,7 +34,7 @@ export function replyWithError(error: unknown, request: FastifyRequest, reply: F
   const { status, body } = toProblem(error);
   if (status >= 500) request.log.error({ err: error }, 'a request failed');
   if (body.retryAt) reply.header('retry-after', new Date(body.retryAt).toUTCString());
-  void reply.status(status).send(body);
+  void reply.status(status).header(ERROR_CODE_HEADER, body.code).send(body);
 }
 
 /** For requests too broken to reach a route, such as one with an overlong address. */

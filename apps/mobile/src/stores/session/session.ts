@@ -4,6 +4,7 @@ import { runInAction } from 'mobx';
 import type { Platform } from '../../platform/platform';
 import { createQueue } from '../../platform/queue';
 import { Account } from '../account';
+import { MEDIA_PASS_KEY } from '../media';
 import type { Network } from '../network';
 import { inBackground, isPassing } from '../shared/failures';
 import { makeStore } from '../shared/make-store';
@@ -98,6 +99,8 @@ export class Session {
       // Clears up after a sign-out that was cut short, or made in a tab without the database.
       await this.finishErasing();
       await (await this.platform.openStore()).eraseAllButOutboxes();
+      await this.forgetMedia();
+      await this.eraseFiles();
       await this.vault.begin(signedIn);
       await this.followVault();
     });
@@ -115,11 +118,24 @@ export class Session {
       await account.close();
       const store = await this.platform.openStore();
       await (stored ? store.eraseAllButOutboxes() : store.eraseAccount(account.me.id));
+      await this.eraseFiles();
+      await this.forgetMedia();
     }
     await this.finishErasing();
     // The iOS keychain outlives the app, so tokens alone do not make a sign-in.
     const me = await this.vault.me();
     if (stored?.tokens && stored.userId === me?.id) await this.open(me, stored.tokens.accessToken);
+  }
+
+  /** Phones are shared, so the photos that one student saw must not wait for the next. */
+  private async forgetMedia(): Promise<void> {
+    await this.platform.secrets.set(MEDIA_PASS_KEY, null);
+    inBackground(this.platform.media.clearCache());
+  }
+
+  /** A browser that refuses storage has kept no files, and must still sign in and out. */
+  private eraseFiles(): Promise<void> {
+    return this.platform.files.eraseAll().catch(console.error);
   }
 
   private async finishErasing(): Promise<void> {
