@@ -64,3 +64,15 @@ test('a write that fails leaves nothing behind and spoils no other', async () =>
   await next;
   expect(await store.list('ada', 'drafts')).toEqual([{ key: 'next', value: 'fits' }]);
 });
+
+test('a full cache drops what was written longest ago, and never a draft or the outbox', async () => {
+  const store = await openSqliteStore(nodeSql());
+  const value = 'x'.repeat(2 * 2 ** 20);
+  await store.write('ada', [draft('post', value), { shelf: 'outbox', key: 'hello', value }]);
+  for (const key of ['a', 'b', 'a', 'c'])
+    await store.write('ada', [{ shelf: 'cache', key, value }]);
+
+  const shelves = (['cache', 'drafts', 'outbox'] as const).map((shelf) => store.list('ada', shelf));
+  const keys = (await Promise.all(shelves)).map((records) => records.map(({ key }) => key));
+  expect(keys).toEqual([['a', 'c'], ['post'], ['hello']]);
+});
