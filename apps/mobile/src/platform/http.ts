@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@coursemate/contract';
+import { ERROR_CODE_HEADER, type ErrorBody } from '@coursemate/contract';
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 import type { Timing } from './timing';
 
@@ -29,8 +29,10 @@ export function withCredentials(http: AxiosInstance, credentials: Credentials): 
   http.interceptors.response.use(undefined, async (error: unknown) => {
     if (!isAxiosError<ErrorBody | null>(error)) throw error;
     const { config: request, response } = error;
+    // A reply to HEAD has no body.
+    const code: unknown = response?.data?.code ?? response?.headers[ERROR_CODE_HEADER];
     // A wrong password is a 401 too, and repeating it would count as a second guess.
-    if (!request || request.isRepeat || response?.data?.code !== 'not_signed_in') throw error;
+    if (!request || request.isRepeat || code !== 'not_signed_in') throw error;
     await credentials.renew(String(request.headers.Authorization).slice(BEARER.length));
     return http.request({ ...request, isRepeat: true });
   });

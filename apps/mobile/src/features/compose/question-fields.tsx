@@ -30,6 +30,7 @@ export const QuestionFields = observer(function QuestionFields(props: QuestionFi
     <Stack gap="sm">
       <DraftField
         path={`${path}.prompt`}
+        alsoFor={`${path}.correctIndex`}
         label={`Question ${index + 1}`}
         hideLabel
         placeholder="What do you want to ask?"

@@ -3,10 +3,10 @@ import { useAccount } from '../../components/app-context';
 import type { InputHandle } from '../../ui/input';
 
 /** Ties an input to a path in the post: its error, and the focus when it is the first wrong one. */
-export function useField(path: string) {
+export function useField(path: string, alsoFor?: string) {
   const { composer } = useAccount();
   const ref = useRef<InputHandle>(null);
-  const isWanted = composer.wanted === path;
+  const isWanted = [path, alsoFor ?? path].some((own) => own === composer.wanted);
   useEffect(() => {
     if (!isWanted) return;
     ref.current?.focus();

@@ -4,6 +4,7 @@ import {
   type MediaKind,
   type MediaPurpose,
 } from '@coursemate/contract';
+import { isCancel } from 'axios';
 import { runInAction, when } from 'mobx';
 import type { Queue } from '../../platform/queue';
 import { backoff } from '../../platform/timing';
@@ -112,7 +113,8 @@ export class Upload {
       const { sent } = this.record;
       try {
         await when(() => network.online, { signal });
-        return this.update({ media: await this.owner.inTurn(() => this.send()) });
+        const media = await this.owner.inTurn(() => this.send());
+        if (media) return this.update({ media });
       } catch (error) {
         if (signal.aborted) return;
         if (this.record.sent > sent) failures = 0;
@@ -126,9 +128,27 @@ export class Upload {
     }
   }
 
-  private send(): Promise<MediaItem> {
-    const { signal } = this.lifetime;
-    if (signal.aborted) throw new Error('Discarded while it waited for its turn.');
+  /** Resolves to nothing if it was called off. */
+  private async send(): Promise<MediaItem | undefined> {
+    const { network } = this.scope;
+    if (this.lifetime.signal.aborted || !network.online) return undefined;
+    // A request on a link that has gone would otherwise hang until its timeout.
+    const attempt = new AbortController();
+    const abort = () => attempt.abort();
+    when(() => !network.online, abort, { signal: attempt.signal });
+    this.lifetime.signal.addEventListener('abort', abort);
+    try {
+      return await this.transfer(attempt.signal);
+    } catch (error) {
+      if (isCancel(error)) return undefined;
+      throw error;
+    } finally {
+      this.lifetime.signal.removeEventListener('abort', abort);
+      abort();
+    }
+  }
+
+  private transfer(signal: AbortSignal): Promise<MediaItem> {
     return transfer(this.scope, {
       ...this.record,
       signal,
