@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { silentVideo, type Student } from '@coursemate/server/testing';
@@ -23,7 +24,16 @@ async function snapshot({ page }: Phone, width = 2400, height = 1800, mimeType =
     },
     { width, height, mimeType },
   );
-  return { name: 'photo', mimeType, buffer: Buffer.from(address.split(',')[1]!, 'base64') };
+  return { name: 'photo', mimeType, buffer: Buffer.from(address.split(',')[1], 'base64') };
+}
+
+/** Three seconds that a browser can really decode. */
+function clip() {
+  const file = test.info().outputPath('clip.mp4');
+  const recipe =
+    '-loglevel error -f lavfi -i testsrc=duration=3:size=320x180:rate=5 -pix_fmt yuv420p';
+  execFileSync('ffmpeg', [...recipe.split(' '), file]);
+  return readFileSync(file);
 }
 
 type Chosen = Awaited<ReturnType<typeof snapshot>>;
@@ -37,7 +47,7 @@ async function choose(phone: Phone, files: Chosen[], button = 'Add from gallery'
 async function post(phone: Phone, { api }: Student) {
   await phone.tap('Post');
   await expect(phone.heading('New post')).toBeHidden();
-  return (await api.getNetworkFeed()).items[0]!;
+  return (await api.getNetworkFeed()).items[0];
 }
 
 test('photos are shrunk, described and posted, and the draft outlasts a reload', async ({
@@ -126,7 +136,7 @@ test('a video is posted, a long one costs no data, and a refusal shows on its fi
   await inspect(phone.page, 'compose-refused');
   await phone.tap('Remove video');
 
-  await choose(phone, video(Buffer.from(await silentVideo({ seconds: 3 }))));
+  await choose(phone, video(clip()));
   await expect(phone.text(/^Uploaded/)).toBeVisible();
   await expect(phone.button('Add from gallery')).toBeDisabled();
   await inspect(phone.page, 'compose-video');
@@ -189,6 +199,19 @@ test('a quiz opens the question that needs fixing, and is posted', async ({ phon
   await inspect(phone.page, 'compose-quiz-wrong');
   await phone.role('radio', 'Option 2 is correct').click();
   expect(await post(phone, ada)).toMatchObject({ type: 'quiz' });
+});
+
+test('Quiz is not offered once its flag is off, even if the flags cannot be fetched', async ({
+  phone,
+  campus,
+}) => {
+  const json = { quiz_posts_enabled: false };
+  await phone.page.route('**/config', (route) => route.fulfill({ json }));
+  await phone.signIn(await campus.student(), 'posts/new');
+  await expect(phone.role('tab')).toHaveText(['Text/Media', 'Poll']);
+  await phone.page.route('**/config', (route) => route.abort());
+  await phone.page.reload();
+  await expect(phone.role('tab')).toHaveText(['Text/Media', 'Poll']);
 });
 
 test('a profile photo is added after a retry, then removed', async ({ phone, campus }) => {

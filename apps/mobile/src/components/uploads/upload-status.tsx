@@ -2,7 +2,6 @@ import { radius, space } from '@coursemate/design';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import type { Upload } from '../../stores/app';
-import { FieldError } from '../../ui/field-error';
 import { Check } from '../../ui/glyphs';
 import { Icon } from '../../ui/icon';
 import { Inline, Stack } from '../../ui/stack';
@@ -10,19 +9,18 @@ import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
 import { fileSize } from '../media/measures';
 
-/** How far a file has got and what it costs, or why it stopped. */
+/** How far a file has got, and what it costs. */
 export const UploadStatus = observer(function UploadStatus(props: {
   upload: Upload;
   name: string;
 }) {
   const styles = useStyles();
   const { state, progress, record } = props.upload;
-  if (state === 'failed') return <FieldError message={record.failure} />;
-
   const percent = Math.floor(progress * 100);
   const words = {
     sending: `${percent}% of ${fileSize(record.bytes)}`,
     offline: `Paused at ${percent}%`,
+    failed: 'Not uploaded',
     finishing: 'Finishing',
     done: `Uploaded · ${fileSize(record.bytes)}`,
   }[state];
@@ -34,7 +32,7 @@ export const UploadStatus = observer(function UploadStatus(props: {
           {words}
         </Text>
       </Inline>
-      {state !== 'done' && (
+      {state !== 'done' && state !== 'failed' && (
         <View
           accessible
           role="progressbar"

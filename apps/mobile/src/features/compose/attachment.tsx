@@ -8,6 +8,7 @@ import { UploadStatus } from '../../components/uploads/upload-status';
 import { counted } from '../../components/wording';
 import type { Upload } from '../../stores/app';
 import { Button, IconButton } from '../../ui/button';
+import { FieldError } from '../../ui/field-error';
 import { RefreshCw, X } from '../../ui/glyphs';
 import { Inline, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -16,7 +17,7 @@ import { DraftField } from './draft-field';
 export const Attachment = observer(function Attachment(props: { upload: Upload; index: number }) {
   const { upload, index } = props;
   const { composer } = useAccount();
-  const { kind, seconds, alt } = upload.record;
+  const { kind, seconds, alt, failure } = upload.record;
   const [isDescribing, setDescribing] = useState(false);
   const hasFailed = upload.state === 'failed';
   const hasField = isDescribing || alt !== undefined;
@@ -63,6 +64,7 @@ export const Attachment = observer(function Attachment(props: { upload: Upload; 
           onPress={() => composer.tray.remove(upload)}
         />
       </Inline>
+      <FieldError message={failure} />
       {hasField && (
         <DraftField
           path={`altTexts.${index}`}

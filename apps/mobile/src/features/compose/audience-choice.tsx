@@ -11,7 +11,7 @@ export const AudienceChoice = observer(function AudienceChoice() {
   const { composer } = useAccount();
   const { audience } = composer.draft;
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <ChoiceGroup chips hideLabel label="Who can see this post">
         {Audience.options.map((option) => (
           <Chip

@@ -56,7 +56,7 @@ export const CreatePostScreen = observer(function CreatePostScreen({
 
   const problemBar = composer.problems.size > 0 && (
     <Footer>
-      <FieldError message="Something above needs fixing." />
+      <FieldError message="To post, fix what is marked." />
     </Footer>
   );
 
@@ -97,7 +97,7 @@ export const CreatePostScreen = observer(function CreatePostScreen({
       {isDiscarding && (
         <ConfirmSheet
           title="Discard this draft?"
-          message="Its words, files, poll and quiz are deleted from this device."
+          message="Everything that you wrote or added here will be deleted."
           confirmLabel="Discard"
           cancelLabel="Keep writing"
           onConfirm={() => {

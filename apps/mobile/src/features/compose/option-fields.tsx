@@ -13,7 +13,7 @@ interface OptionFieldsProps {
   onChange: (options: string[]) => void;
   onRemove: (index: number) => void;
   /** A control inside each field's left edge. */
-  leading?: (index: number) => ReactNode;
+  leading?: ReactNode[];
 }
 
 /** The options of a poll, or of one question of a quiz. */
@@ -32,7 +32,7 @@ export function OptionFields(props: OptionFieldsProps) {
           autoFocus={hasAdded}
           value={option}
           onChangeText={(text) => onChange(replaced(options, index, text))}
-          leading={leading?.(index)}
+          leading={leading?.[index]}
           trailing={
             options.length > count.min && (
               <IconButton

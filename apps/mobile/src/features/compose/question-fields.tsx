@@ -51,8 +51,9 @@ export const QuestionFields = observer(function QuestionFields(props: QuestionFi
         count={LIMITS.quizOptions}
         onChange={(options) => edit({ options })}
         onRemove={(option) => onChange(withoutOption(question, option))}
-        leading={(option) => (
+        leading={question.options.map((_, option) => (
           <Touchable
+            key={option}
             role="radio"
             aria-label={`Option ${option + 1} is correct`}
             aria-checked={option === question.correctIndex}
@@ -61,7 +62,7 @@ export const QuestionFields = observer(function QuestionFields(props: QuestionFi
           >
             <Tick round checked={option === question.correctIndex} />
           </Touchable>
-        )}
+        ))}
       />
       <DraftField
         path={`${path}.explanation`}

@@ -22,6 +22,7 @@ export const PhotoField = observer(function PhotoField() {
   const [isRemoving, setRemoving] = useState(false);
   const [upload] = tray.items;
   const unsaved = upload?.state === 'done' && !saving.running ? saving.error : undefined;
+  const failure = upload?.record.failure ?? unsaved;
 
   return (
     <Stack gap="sm">
@@ -30,12 +31,9 @@ export const PhotoField = observer(function PhotoField() {
           <Thumbnail round upload={upload} />
           <Stack grow gap="xs">
             <Text variant="label">Your new photo</Text>
-            {unsaved ? (
-              <FieldError message={unsaved} />
-            ) : (
+            {failure === undefined ? (
               <UploadStatus upload={upload} name="your photo" />
-            )}
-            {(unsaved || upload.state === 'failed') && (
+            ) : (
               <Button
                 kind="soft"
                 compact
@@ -88,6 +86,7 @@ export const PhotoField = observer(function PhotoField() {
           </Inline>
         </Inline>
       )}
+      <FieldError message={failure} />
       <TrayNotice tray={tray} />
       {isRemoving && (
         <ConfirmSheet

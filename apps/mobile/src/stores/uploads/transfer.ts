@@ -91,7 +91,7 @@ async function sendRest(scope: Scope, job: Job): Promise<MediaItem> {
 export const isOutOfStep = (error: unknown) => isGone(error) || failedWith(error, 409);
 
 /** One try at taking a file from wherever it stopped to finished media, over tus. */
-export async function transfer(scope: Scope, job: Job): Promise<MediaItem> {
+export async function sendFile(scope: Scope, job: Job): Promise<MediaItem> {
   try {
     return await sendRest(scope, job);
   } catch (error) {

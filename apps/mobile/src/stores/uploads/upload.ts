@@ -12,7 +12,7 @@ import { describeFailure, inBackground, isPassing, isUnreachable } from '../shar
 import { makeStore } from '../shared/make-store';
 import type { Scope } from '../shared/scope';
 import { SyncTask } from '../shared/sync-task';
-import { isOutOfStep, transfer, type Position } from './transfer';
+import { isOutOfStep, sendFile, type Position } from './transfer';
 
 /** After this many faults of the server's in a row, the student decides whether to go on. */
 const MOST_RETRIES = 3;
@@ -149,7 +149,7 @@ export class Upload {
   }
 
   private transfer(signal: AbortSignal): Promise<MediaItem> {
-    return transfer(this.scope, {
+    return sendFile(this.scope, {
       ...this.record,
       signal,
       onProgress: (bytes) => runInAction(() => (this.leftDevice = bytes)),

@@ -13,7 +13,7 @@ const FIRST_CHUNK = 64 * 1024;
 const LARGE = Buffer.concat([await photo(), Buffer.alloc(400_000, 7)]);
 
 const trayOf = (phone: Phone) => phone.account.composer.tray;
-const first = (phone: Phone) => trayOf(phone).items[0]!;
+const first = (phone: Phone) => trayOf(phone).items[0];
 const reaches = (phone: Phone, state: string) =>
   eventually(() => expect(first(phone).state).toBe(state));
 const bytesRead = ({ gallery }: Phone) => gallery.reads.reduce((sum, length) => sum + length, 0);
