@@ -17,7 +17,7 @@ async function reading(body: object = TEXT) {
   const { id } = await bola.api.createPost({ body: body as NewPost });
   const phone = await phoneOf(ada);
   await phone.account.posts.feed.load();
-  const post = phone.account.posts.feed.items[0]!;
+  const post = phone.account.posts.feed.items[0];
   const params = { id };
   /** The post and its comments as its screen would load them. */
   async function open() {
@@ -78,7 +78,7 @@ test('however fast the taps, the phone and the server end as the last one asked'
 
 test('a vote whose reply is lost can be sent again, and its reply leaves a like alone', async () => {
   const { phone, post, path } = await reading(POLL);
-  const { id } = post.data.poll!.options[1]!;
+  const { id } = post.data.poll!.options[1];
   phone.wire.loseReply(`POST ${path}/votes`);
   await expect(post.vote(id)).rejects.toThrow();
 
@@ -94,9 +94,9 @@ test('a vote whose reply is lost can be sent again, and its reply leaves a like 
 test('a second vote is refused, and the first one shows', async () => {
   const { ada, post, params } = await reading(POLL);
   const [first, second] = post.data.poll!.options;
-  await ada.api.vote({ params, body: { optionId: first!.id } });
-  await expect(post.vote(second!.id)).rejects.toThrow('already voted');
-  expect(post.data.poll?.myOptionId).toBe(first!.id);
+  await ada.api.vote({ params, body: { optionId: first.id } });
+  await expect(post.vote(second.id)).rejects.toThrow('already voted');
+  expect(post.data.poll?.myOptionId).toBe(first.id);
 });
 
 test("a quiz's result survives a lost reply, and is there offline after a restart", async () => {

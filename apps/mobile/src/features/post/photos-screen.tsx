@@ -1,9 +1,8 @@
 import type { MediaItem } from '@coursemate/contract';
 import { opacity, size, space } from '@coursemate/design';
-import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { Animated, Platform, useWindowDimensions, View } from 'react-native';
+import { Animated, Platform, StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fileSize, photoLabel } from '../../components/media/measures';
 import { Arrows, OverlayButton, Pill } from '../../components/media/overlays';
@@ -68,7 +67,7 @@ const Viewer = observer(function Viewer({ photo, index, count }: ViewerProps) {
 
   return (
     <View role="main" style={styles.theatre}>
-      <StatusBar style="light" />
+      <StatusBar barStyle="light-content" />
       <View
         accessible
         role="img"

@@ -1,4 +1,4 @@
-import type { ProfileFields } from '@coursemate/contract';
+import type { MediaItem, ProfileFields } from '@coursemate/contract';
 import { createClient } from '@coursemate/contract/client';
 import axios from 'axios';
 
@@ -18,7 +18,7 @@ async function enrol(helper: string, profile?: Partial<ProfileFields>) {
     baseURL: process.env.EXPO_PUBLIC_API_URL,
     headers: { Authorization: `Bearer ${accessToken}` },
   });
-  return { id, email, password, api: createClient(http) };
+  return { id, email, password, accessToken, api: createClient(http) };
 }
 
 export type Student = Awaited<ReturnType<typeof enrol>>;
@@ -32,6 +32,13 @@ export const student = (displayName = 'Ada Obi') => enrol('student', { displayNa
 export const mailedCode = (to: string) => ask<string>('nextCode', to);
 export const mailedResetLink = async (to: string) =>
   (await ask<{ link: string }>('nextResetLink', to)).link;
+
+/** Posts one file, and says how it is served. */
+export async function sharedFile({ accessToken, api }: Student, kind: 'photo' | 'video') {
+  const file = await ask<MediaItem>('upload', { accessToken, kind });
+  await api.createPost({ body: { type: 'media', audience: 'network', mediaIds: [file.id] } });
+  return file;
+}
 
 export async function friends(): Promise<{ ada: Student; bola: Student }> {
   const [ada, bola] = await Promise.all([student('Ada Obi'), student('Bọ́lá Adé')]);

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { startTestServer } from '@coursemate/server/testing';
+import * as testing from '@coursemate/server/testing';
 
 let stop = async () => {};
 
@@ -12,10 +12,15 @@ export const stopServer = () => stop();
  * environment, so they reach its helpers over HTTP (see `backstage.ts`).
  */
 export default async function startServer() {
-  const server = await startTestServer({ RATE_LIMIT_SCALE: '100' });
+  const server = await testing.startTestServer({ RATE_LIMIT_SCALE: '100' });
   const helpers = new Map(
     Object.entries({
       signUp: server.signUp,
+      upload: async ({ accessToken, kind }) =>
+        testing.upload(
+          { api: testing.clientFor(server.url, () => accessToken) },
+          await (kind === 'video' ? testing.silentVideo() : testing.photo()),
+        ),
       applicant: server.applicant,
       student: server.student,
       nextCode: server.mailbox.nextCode.bind(server.mailbox),
