@@ -1,7 +1,7 @@
 import { photo, upload } from '@coursemate/server/testing';
 import { expect, share, test } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
-import { picturesIn, sharePhotos, shareVideo, watchFiles } from './support/posts.ts';
+import { picturesIn, sharePhotos, shareVideo, untilTrending, watchFiles } from './support/posts.ts';
 
 const FIRST = 'Photo 1 of 3: The main gate';
 
@@ -120,6 +120,7 @@ test('offline after a reload, both feeds, an opened post, its comments and its p
   const phone = await newPhone({ serviceWorkers: 'allow' });
   const { id } = await sharePhotos(musa, 'Convocation', ['The gowns']);
   await musa.api.addComment({ params: { id }, body: { text: 'Congratulations!' } });
+  await untilTrending(ada, id);
   await phone.signIn(ada);
   await phone.role('tab', 'Trending').click();
   await expect(phone.role('article').first()).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, share, test } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+import { untilTrending } from './support/posts.ts';
 
 test('acceptance 4: a poll appears in Network, takes one vote, and refuses a second', async ({
   phone,
@@ -102,10 +103,10 @@ test('a like shows in both feeds and on the post, and a refused one is taken bac
   const text = `Results are out for ${musa.id}`;
   const { id } = await share(musa, text, 'public');
   await musa.api.addComment({ params: { id }, body: { text: 'Check the portal.' } });
+  await untilTrending(ada, id);
   const like = (name: string) => phone.item(text).getByRole('button', { name, exact: true });
   await phone.signIn(ada);
   await phone.role('tab', 'Trending').click();
-  await phone.scrollTo(text);
   await like('Like, 0 likes').click();
   await phone.role('tab', 'Network').click();
   await expect(like('Unlike, 1 like')).toBeVisible();

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { photo, upload, type Student } from '@coursemate/server/testing';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export async function sharePhotos(student: Student, text: string, altTexts: string[]) {
   const mediaIds = [];
@@ -44,4 +44,10 @@ export function picturesIn(place: Locator) {
     .evaluateAll(
       (images: HTMLImageElement[]) => images.filter((image) => image.naturalWidth > 0).length,
     );
+}
+
+/** A ranking is reused for up to a minute, so a new post takes a moment to enter Trending. */
+export function untilTrending({ api }: Student, id: string) {
+  const ids = async () => (await api.getTrendingFeed()).items.map((post) => post.id);
+  return expect.poll(ids, { timeout: 90_000 }).toContain(id);
 }

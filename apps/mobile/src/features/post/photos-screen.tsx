@@ -76,12 +76,7 @@ const Viewer = observer(function Viewer({ photo, index, count }: ViewerProps) {
         {...gestures.handlers(scene)}
       >
         <Animated.View style={[styles.fill, { transform: gestures.transform }]}>
-          <ServerImage
-            key={photo.id}
-            fit="contain"
-            path={photo.previewUrl}
-            placeholder={photo.placeholder}
-          />
+          <ServerImage key={photo.id} fit="contain" path={photo.previewUrl} />
           <ImageFill fit="contain" image={original} />
         </Animated.View>
       </View>
