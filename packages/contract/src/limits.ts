@@ -17,6 +17,10 @@ export const LIMITS = {
   quizOption: { min: 1, max: 200 },
   quizOptions: { min: 2, max: 4 },
   quizExplanation: { min: 0, max: 1000 },
+  groupName: { min: 3, max: 60 },
+  courseCode: { min: 2, max: 20 },
+  groupDescription: { min: 0, max: 500 },
+  resourceTitle: { min: 1, max: 150 },
   message: { min: 1, max: 4000 },
   search: { min: 0, max: 100 },
   interests: { min: 3, max: 10 },
@@ -56,10 +60,18 @@ export const EMAIL_CODE = {
 
 export const PASSWORD_RESET_MINUTES = 10;
 
+export const RECOMMENDATIONS_SHOWN = 20;
+
+/** An app repeats `typing` this often while the student types, and shows it for twice as long. */
+export const TYPING_SECONDS = 3;
+
 export const CONNECTION_REQUESTS = { maxWaiting: 30, lifeDays: 30 } as const;
 
 export const PAGE_SIZE = {
   posts: 20,
+  groups: 30,
+  resources: 30,
+  notifications: 30,
   comments: 30,
   people: 30,
   messages: 50,

@@ -3,7 +3,7 @@ import { LIMITS, type Range } from './limits.ts';
 import { boundedArray, Id } from './route.ts';
 import { isBlank, line, paragraphs } from './text.ts';
 
-export const Audience = z.enum(['network', 'public'], 'Choose who can see this.');
+export const Audience = z.enum(['network', 'public', 'group'], 'Choose who can see this.');
 export type Audience = z.infer<typeof Audience>;
 
 export const PostType = z.enum(['text', 'media', 'poll', 'quiz'], 'Choose a kind of post.');
@@ -67,6 +67,7 @@ export const NewPost = z
     type: PostType,
     text: paragraphs('Your post', { ...LIMITS.post, min: 0 }).default(''),
     audience: Audience,
+    groupId: Id.optional(),
     mediaIds: listOf(Id, postMedia, TOO_MUCH_MEDIA).optional(),
     altTexts: listOf(AltText, postMedia, TOO_MUCH_MEDIA)
       .optional()
@@ -74,12 +75,15 @@ export const NewPost = z
     poll: NewPoll.optional(),
     quiz: NewQuiz.optional(),
   })
-  .superRefine(({ type, text, mediaIds = [], poll, quiz }, context) => {
+  .superRefine(({ type, text, audience, groupId, mediaIds = [], poll, quiz }, context) => {
     const refuse = (field: string, message: string) =>
       context.addIssue({ code: 'custom', path: [field], message });
 
     if (type === 'text' && isBlank(text)) refuse('text', 'Your post cannot be empty.');
     if (type === 'poll' && isBlank(text)) refuse('text', 'Ask a question for your poll.');
+    if (audience === 'group' && !groupId) refuse('groupId', 'Choose a group.');
+    if (audience !== 'group' && groupId)
+      refuse('audience', 'A post in a group has the audience group.');
     if (new Set(mediaIds).size < mediaIds.length) refuse('mediaIds', 'A photo is in there twice.');
 
     const parts = [

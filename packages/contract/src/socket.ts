@@ -14,12 +14,13 @@ export const CLOSE_CODES = {
   tryAgain: 1013,
 } as const;
 
-export const SendFrame = NewMessage.extend({ type: z.literal('send'), conversationId: Id });
+export const SendFrame = NewMessage.safeExtend({ type: z.literal('send'), conversationId: Id });
 export type SendFrame = z.infer<typeof SendFrame>;
 
 export const ClientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(1000) }),
   SendFrame,
+  z.object({ type: z.literal('typing'), conversationId: Id }),
   // Browsers and React Native cannot see WebSocket pings, so an app probes the link itself.
   z.object({ type: z.literal('ping') }),
 ]);
@@ -34,9 +35,19 @@ export type ServerEvent =
   | ({ type: 'refused'; clientId: string } & ErrorBody)
   /** Goes to every socket of every member, except the one that gets the `ack`. */
   | { type: 'message'; conversationId: string; message: Message }
+  /** The counter rose for a message that I may not see, so there is no gap to catch up on. */
+  | { type: 'rev'; conversationId: string; rev: number }
+  | { type: 'removed'; conversationId: string; messageId: string; rev: number }
+  | { type: 'typing'; conversationId: string; userId: string }
   /** My read marker moved, on this device or another. */
   | { type: 'read'; conversationId: string; readSeq: number }
   /** My relation with this student changed. */
   | { type: 'relation'; userId: string }
+  /** My standing in this group changed, or the group did. */
+  | { type: 'group'; groupId: string }
+  /** My notifications changed. */
+  | { type: 'notifications' }
+  /** `Me.visibilityRev` rose. */
+  | { type: 'me' }
   /** A frame that made no sense. The socket stays open. */
   | ({ type: 'error' } & ErrorBody);

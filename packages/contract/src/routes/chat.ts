@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.ts';
 import { Id, IdParams, pageOf, PageQuery, Time, type Route } from '../route.ts';
-import { paragraphs } from '../text.ts';
+import { isBlank, paragraphs } from '../text.ts';
+import { MediaItem } from './media.ts';
 import { Person } from './profiles.ts';
 
 export const Message = z.object({
@@ -11,15 +12,20 @@ export const Message = z.object({
   senderId: z.string().nullable().describe('Null for a deleted user'),
   clientId: z.string().optional().describe('Only on my own messages'),
   text: z.string(),
+  imageUrl: z.string().optional(),
+  image: MediaItem.optional(),
   sentAt: Time,
 });
 export type Message = z.infer<typeof Message>;
 
 export const Conversation = z.object({
   id: z.string(),
-  kind: z.enum(['direct']),
-  peer: Person.nullable().describe('Null when the other student is no longer here'),
+  kind: z.enum(['direct', 'group']),
+  peer: Person.nullable().describe('Null in a group, or when the other student is no longer here'),
+  groupId: z.string().optional(),
+  groupName: z.string().optional(),
   lastMessage: Message.nullable(),
+  lastSender: Person.optional().describe('In a group'),
   unreadCount: z.number(),
   readSeq: z.number().describe('My read marker'),
   rev: z.number().describe('The counter, which rises by one with every change'),
@@ -29,14 +35,25 @@ export type Conversation = z.infer<typeof Conversation>;
 
 export const MessageText = paragraphs('Your message', LIMITS.message);
 
-export const NewMessage = z.object({
-  clientId: z.guid('clientId must be a UUID.'),
-  text: MessageText,
-});
+export const NewMessage = z
+  .object({
+    clientId: z.guid('clientId must be a UUID.'),
+    text: paragraphs('Your message', { ...LIMITS.message, min: 0 }).default(''),
+    mediaId: Id.optional().describe('A photo of mine, uploaded with the purpose message'),
+  })
+  .refine(({ text, mediaId }) => mediaId !== undefined || !isBlank(text), {
+    path: ['text'],
+    error: 'Your message cannot be empty.',
+  });
 export type NewMessage = z.infer<typeof NewMessage>;
+
+const Senders = z
+  .array(Person)
+  .describe('In a group, those who wrote these messages and are still here');
 
 export const MessageChanges = z.object({
   messages: z.array(Message),
+  senders: Senders,
   removedIds: z.array(z.string()),
   rev: z.number().describe('These changes bring the conversation to this counter'),
   hasMore: z.boolean(),
@@ -75,7 +92,7 @@ export const chatRoutes = {
     access: 'verified',
     params: IdParams,
     query: PageQuery,
-    reply: pageOf(Message).extend({ rev: z.number() }),
+    reply: pageOf(Message).extend({ rev: z.number(), senders: Senders }),
   },
   listMessageChanges: {
     method: 'GET',
@@ -94,6 +111,13 @@ export const chatRoutes = {
     params: IdParams,
     body: NewMessage,
     reply: Message,
+  },
+  deleteMessage: {
+    method: 'DELETE',
+    path: '/conversations/:id/messages/:messageId',
+    summary: 'Delete my message, for everyone',
+    access: 'verified',
+    params: IdParams.extend({ messageId: Id }),
   },
   markRead: {
     method: 'PUT',

@@ -1,9 +1,13 @@
 import { authRoutes } from './auth.ts';
+import { blockRoutes } from './blocks.ts';
 import { catalogueRoutes } from './catalogue.ts';
 import { chatRoutes } from './chat.ts';
 import { commentRoutes } from './comments.ts';
 import { connectionRoutes } from './connections.ts';
+import { discoverRoutes } from './discover.ts';
+import { groupRoutes } from './groups.ts';
 import { mediaRoutes } from './media.ts';
+import { notificationRoutes } from './notifications.ts';
 import { postRoutes } from './posts.ts';
 import { profileRoutes } from './profiles.ts';
 import { systemRoutes } from './system.ts';
@@ -19,7 +23,11 @@ export const routes = {
   ...mediaRoutes,
   ...postRoutes,
   ...commentRoutes,
+  ...groupRoutes,
   ...chatRoutes,
+  ...discoverRoutes,
+  ...blockRoutes,
+  ...notificationRoutes,
 };
 export type Routes = typeof routes;
 export type RouteName = keyof Routes;

@@ -44,6 +44,9 @@ export const Post = z.object({
   type: PostType,
   text: z.string(),
   audience: Audience,
+  group: z
+    .object({ id: z.string(), name: z.string(), isAdmin: z.boolean().describe('Whether I am') })
+    .optional(),
   media: z.array(MediaItem),
   poll: Poll.optional(),
   quiz: Quiz.optional(),
@@ -76,7 +79,7 @@ export const postRoutes = {
   deletePost: {
     method: 'DELETE',
     path: '/posts/:id',
-    summary: 'Delete my post, with its files and comments',
+    summary: 'Delete my post, or any in a group as its admin, with its files and comments',
     access: 'verified',
     params: IdParams,
   },
@@ -134,7 +137,7 @@ export const postRoutes = {
   getNetworkFeed: {
     method: 'GET',
     path: '/feed/network',
-    summary: "My posts and my connections' posts, newest first",
+    summary: 'The posts of me, my connections and my groups, newest first',
     access: 'verified',
     query: PageQuery,
     reply: pageOf(Post),

@@ -40,6 +40,9 @@ export const Me = z.object({
   bio: z.string(),
   profileComplete: z.boolean(),
   verificationStatus: VerificationStatus,
+  visibilityRev: z
+    .number()
+    .describe('Rises with a block either way: forget what was cached before'),
   createdAt: Time,
 });
 export type Me = z.infer<typeof Me>;

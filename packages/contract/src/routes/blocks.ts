@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { Id, pageOf, PageQuery, type Route } from '../route.ts';
+
+/** Only enough to know whom to unblock. */
+export const BlockedStudent = z.object({ id: z.string(), displayName: z.string() });
+export type BlockedStudent = z.infer<typeof BlockedStudent>;
+
+const OtherStudent = z.object({ userId: Id });
+
+export const blockRoutes = {
+  listBlocks: {
+    method: 'GET',
+    path: '/blocks',
+    summary: 'The students whom I have blocked, newest first',
+    access: 'verified',
+    query: PageQuery,
+    reply: pageOf(BlockedStudent),
+  },
+  block: {
+    method: 'PUT',
+    path: '/blocks/:userId',
+    summary: 'Hide us from each other everywhere, and end any connection or request',
+    access: 'verified',
+    params: OtherStudent,
+  },
+  unblock: {
+    method: 'DELETE',
+    path: '/blocks/:userId',
+    summary: 'Lift my block. It restores no connection',
+    access: 'verified',
+    params: OtherStudent,
+  },
+} as const satisfies Record<string, Route>;

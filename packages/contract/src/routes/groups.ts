@@ -1,0 +1,200 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.ts';
+import { Id, IdParams, pageOf, PageQuery, Time, type Route } from '../route.ts';
+import { foldForSearch, line, paragraphs } from '../text.ts';
+import { SearchText } from './catalogue.ts';
+import { MediaItem } from './media.ts';
+import { Post } from './posts.ts';
+import { Person } from './profiles.ts';
+
+/** The form in which course codes are compared: "csc101", "CSC 101" and "csc-101" are one. */
+export function courseCodeKey(code: string): string {
+  return foldForSearch(code).replaceAll(' ', '');
+}
+
+export const GroupVisibility = z.enum(['open', 'approval'], 'Choose who can join.');
+export type GroupVisibility = z.infer<typeof GroupVisibility>;
+
+export const GroupRole = z.enum(['admin', 'member']);
+export type GroupRole = z.infer<typeof GroupRole>;
+
+export const Group = z.object({
+  id: z.string(),
+  name: z.string(),
+  courseCode: z.string(),
+  description: z.string(),
+  visibility: GroupVisibility,
+  school: z.string(),
+  memberCount: z.number(),
+  standing: z.enum(['none', 'requested', 'member', 'admin']).describe('Mine'),
+  needsApproval: z.boolean().describe('Whether my joining would be a request'),
+  conversationId: z.string().optional().describe('For members'),
+  requestCount: z.number().optional().describe('For admins'),
+});
+export type Group = z.infer<typeof Group>;
+
+export const GroupFields = z.object({
+  name: line('The name', LIMITS.groupName),
+  courseCode: line('The course code', LIMITS.courseCode).refine(
+    (code) => courseCodeKey(code) !== '',
+    'Enter a course code, like CSC 101.',
+  ),
+  description: paragraphs('The description', LIMITS.groupDescription),
+  visibility: GroupVisibility,
+});
+export type GroupFields = z.infer<typeof GroupFields>;
+
+export const Member = Person.extend({ role: GroupRole, since: Time });
+export type Member = z.infer<typeof Member>;
+
+export const Resource = z.object({
+  id: z.string(),
+  title: z.string(),
+  fileUrl: z.string(),
+  file: MediaItem,
+  uploader: Person,
+  createdAt: Time,
+});
+export type Resource = z.infer<typeof Resource>;
+
+export const NewResource = z.object({
+  title: line('The title', LIMITS.resourceTitle),
+  mediaId: Id,
+});
+export type NewResource = z.infer<typeof NewResource>;
+
+const MemberParams = IdParams.extend({ userId: Id });
+
+export const groupRoutes = {
+  createGroup: {
+    method: 'POST',
+    path: '/groups',
+    summary: 'Start a group at my institution, as its admin',
+    access: 'verified',
+    body: GroupFields.partial({ description: true, visibility: true }),
+    reply: Group,
+    replayable: true,
+  },
+  searchGroups: {
+    method: 'GET',
+    path: '/groups',
+    summary: 'Find groups by course code or name, those of my institution first',
+    access: 'verified',
+    query: PageQuery.extend({ q: SearchText.default('') }),
+    reply: pageOf(Group),
+  },
+  listMyGroups: {
+    method: 'GET',
+    path: '/me/groups',
+    summary: 'The groups that I am in or have asked to join, newest first',
+    access: 'verified',
+    query: PageQuery,
+    reply: pageOf(Group),
+  },
+  getGroup: {
+    method: 'GET',
+    path: '/groups/:id',
+    summary: 'One group',
+    access: 'verified',
+    params: IdParams,
+    reply: Group,
+  },
+  updateGroup: {
+    method: 'PATCH',
+    path: '/groups/:id',
+    summary: 'Edit a group, as its admin',
+    access: 'verified',
+    params: IdParams,
+    body: GroupFields.partial(),
+    reply: Group,
+  },
+  joinGroup: {
+    method: 'POST',
+    path: '/groups/:id/join',
+    summary: 'Join a group, or ask to',
+    access: 'verified',
+    params: IdParams,
+    reply: z.object({ status: z.enum(['active', 'requested']) }),
+  },
+  leaveGroup: {
+    method: 'POST',
+    path: '/groups/:id/leave',
+    summary: "Leave a group or withdraw my request. Its only member's leaving closes it",
+    access: 'verified',
+    params: IdParams,
+  },
+  listMembers: {
+    method: 'GET',
+    path: '/groups/:id/members',
+    summary: "A group's members, admins first; or, for its admins, those who have asked to join",
+    access: 'verified',
+    params: IdParams,
+    query: PageQuery.extend({ status: z.enum(['active', 'requested']).default('active') }),
+    reply: pageOf(Member),
+  },
+  acceptMember: {
+    method: 'POST',
+    path: '/groups/:id/members/:userId/accept',
+    summary: 'Accept a request to join',
+    access: 'verified',
+    params: MemberParams,
+  },
+  acceptAllMembers: {
+    method: 'POST',
+    path: '/groups/:id/members/accept',
+    summary: 'Accept every request to join',
+    access: 'verified',
+    params: IdParams,
+    reply: z.object({ accepted: z.number() }),
+  },
+  setMemberRole: {
+    method: 'PUT',
+    path: '/groups/:id/members/:userId/role',
+    summary: 'Promote a member, or make an admin a member again',
+    access: 'verified',
+    params: MemberParams,
+    body: z.object({ role: GroupRole }),
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/groups/:id/members/:userId',
+    summary: 'Remove a member, who then needs approval to return, or turn down a request',
+    access: 'verified',
+    params: MemberParams,
+  },
+  listGroupPosts: {
+    method: 'GET',
+    path: '/groups/:id/posts',
+    summary: "A group's posts, newest first",
+    access: 'verified',
+    params: IdParams,
+    query: PageQuery,
+    reply: pageOf(Post),
+  },
+  listResources: {
+    method: 'GET',
+    path: '/groups/:id/resources',
+    summary: "A group's files, newest first",
+    access: 'verified',
+    params: IdParams,
+    query: PageQuery,
+    reply: pageOf(Resource),
+  },
+  addResource: {
+    method: 'POST',
+    path: '/groups/:id/resources',
+    summary: 'Share an upload of mine with the purpose resource',
+    access: 'verified',
+    params: IdParams,
+    body: NewResource,
+    reply: Resource,
+    replayable: true,
+  },
+  deleteResource: {
+    method: 'DELETE',
+    path: '/resources/:id',
+    summary: "Delete a file that I shared, or any as the group's admin",
+    access: 'verified',
+    params: IdParams,
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,99 @@
+import * as z from 'zod';
+import { Id, pageOf, PageQuery, Time, type Route } from '../route.ts';
+import { Person } from './profiles.ts';
+
+export const NotificationKind = z.enum([
+  'connection_request',
+  'connection_accepted',
+  'group_request',
+  'group_approved',
+  'comment',
+]);
+export type NotificationKind = z.infer<typeof NotificationKind>;
+
+export const Notification = z.object({
+  id: z.string(),
+  kind: NotificationKind,
+  actor: Person,
+  postId: z.string().optional(),
+  commentText: z.string().optional().describe('Its beginning'),
+  group: z.object({ id: z.string(), name: z.string() }).optional(),
+  isRead: z.boolean(),
+  createdAt: Time,
+});
+export type Notification = z.infer<typeof Notification>;
+
+/** What follows the actor's name, in the list and in a push alike. */
+export function describeNotification(kind: NotificationKind, groupName = 'your group'): string {
+  return {
+    connection_request: 'wants to connect with you',
+    connection_accepted: 'accepted your request to connect',
+    group_request: `asked to join ${groupName}`,
+    group_approved: `accepted you into ${groupName}`,
+    comment: 'commented on your post',
+  }[kind];
+}
+
+/** Each has a switch in Settings, and is the id of an Android notification channel. */
+export const PushTopic = z.enum(['messages', 'connections', 'groups', 'comments']);
+export type PushTopic = z.infer<typeof PushTopic>;
+
+/** The `data` of a push: who it is for, and what a tap opens. */
+export interface PushData {
+  userId: string;
+  opens: 'conversation' | 'profile' | 'group' | 'post';
+  id: string;
+}
+
+export const PushSettings = z.object({
+  messages: z.boolean(),
+  connections: z.boolean(),
+  groups: z.boolean(),
+  comments: z.boolean(),
+  previews: z.boolean().describe("Whether a push holds a message's or a comment's text"),
+});
+export type PushSettings = z.infer<typeof PushSettings>;
+
+export const notificationRoutes = {
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'My notifications of the last 90 days, newest first',
+    access: 'verified',
+    query: PageQuery,
+    reply: pageOf(Notification).extend({ unreadCount: z.number().describe('Up to 100') }),
+  },
+  markNotificationsRead: {
+    method: 'PUT',
+    path: '/notifications/read',
+    summary: 'Mark a notification, and all before it, as read',
+    access: 'verified',
+    body: z.object({ upToId: Id }),
+  },
+  getPushSettings: {
+    method: 'GET',
+    path: '/me/push-settings',
+    summary: 'What is pushed to my phones',
+    access: 'verified',
+    reply: PushSettings,
+  },
+  updatePushSettings: {
+    method: 'PATCH',
+    path: '/me/push-settings',
+    summary: 'Change what is pushed to my phones',
+    access: 'verified',
+    body: PushSettings.partial(),
+    reply: PushSettings,
+  },
+  setPushToken: {
+    method: 'PUT',
+    path: '/me/push-token',
+    summary: "Push to this phone's Expo token, until this sign-in ends",
+    access: 'verified',
+    body: z.object({
+      token: z
+        .string()
+        .regex(/^Expo(nent)?PushToken\[[!-Z^-~]{1,200}\]$/, 'That is not an Expo push token.'),
+    }),
+  },
+} as const satisfies Record<string, Route>;
