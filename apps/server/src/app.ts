@@ -5,11 +5,15 @@ import { catalogueHandlers, importInstitutions } from './features/catalogue/inde
 import { createChat } from './features/chat/index.ts';
 import { commentHandlers } from './features/comments/index.ts';
 import { connectionHandlers, connectionJobs } from './features/connections/index.ts';
+import { discoverHandlers, discoverJobs } from './features/discover/index.ts';
 import { emailCodeJobs } from './features/email-codes/index.ts';
 import { createFeeds, feedJobs } from './features/feed/index.ts';
+import { groupHandlers } from './features/groups/index.ts';
 import { createMediaHandlers, mediaJobs } from './features/media/index.ts';
+import { notificationHandlers, notificationJobs } from './features/notifications/index.ts';
 import { postHandlers } from './features/posts/index.ts';
 import { profileHandlers } from './features/profiles/index.ts';
+import { resourceHandlers } from './features/resources/index.ts';
 import { systemHandlers } from './features/system/index.ts';
 import { verificationHandlers } from './features/verification/index.ts';
 import { listen } from './http/listen.ts';
@@ -26,9 +30,11 @@ import { findFfmpeg, requireFfmpeg } from './platform/ffmpeg.ts';
 import { JobQueue } from './platform/job-queue.ts';
 import { createKeys } from './platform/keys.ts';
 import { createMailer } from './platform/mail.ts';
+import { createPushService } from './platform/push.ts';
 import { RateLimits } from './platform/rate-limits.ts';
 import { loadSecret } from './platform/secret.ts';
 import { DiskStorage } from './platform/storage.ts';
+import { blockHandlers } from './workflows/blocking/index.ts';
 import { createSampleCampus, refuseSampleCampus } from './workflows/sample-campus/index.ts';
 
 const jobs = [
@@ -37,6 +43,8 @@ const jobs = [
   ...connectionJobs,
   ...mediaJobs,
   ...feedJobs,
+  ...discoverJobs,
+  ...notificationJobs,
   forgetOldRequestKeys,
 ];
 
@@ -77,6 +85,7 @@ export async function startApp({ config, clock, logger, print }: Surroundings): 
     bus: new Bus(),
     jobs: new JobQueue(database, jobs, logger),
     mailer: createMailer(config, logger, print),
+    push: createPushService(config),
     storage: new DiskStorage(config.dataDir),
     ffmpeg: await findFfmpeg(config),
     publicUrl: () => config.publicUrl ?? `http://${linkHost}:${port}`,
@@ -103,7 +112,12 @@ export async function startApp({ config, clock, logger, print }: Surroundings): 
     ...commentHandlers,
     ...createMediaHandlers(context),
     ...createFeeds(context),
+    ...groupHandlers,
+    ...resourceHandlers,
     ...chat.handlers,
+    ...discoverHandlers,
+    ...blockHandlers,
+    ...notificationHandlers,
   });
   opened.defer(() => http.close());
   const sockets = new SocketServer(http.server, context, chat.frameHandlers);

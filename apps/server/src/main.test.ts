@@ -47,6 +47,9 @@ test('a first start prints a way into a living sample campus, which a second sta
   expect(feed.items.length).toBeGreaterThan(5);
   expect(feed.items.every(({ author }) => author.isSample)).toBe(true);
   expect((await ada.api.listConversations()).items[0].unreadCount).toBe(2);
+  expect((await ada.api.listMyGroups()).items).toMatchObject([
+    { standing: 'admin', requestCount: 1 },
+  ]);
   expect([await first.stop(), first.output.stderr]).toEqual([0, '']);
 
   const second = await serve({ PORT: first.port });

@@ -1,6 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import type { Row } from '../platform/database/tables.ts';
 import { areConnected } from './connections.ts';
+import { groupsOf, membersOf } from './groups.ts';
 import { passesModeration } from './moderation.ts';
 import { noBlockBetween } from './users.ts';
 import type { UserRef } from './viewer.ts';
@@ -10,25 +11,45 @@ export type VisibleConversation = Row<'conversations'> & {
   can_send: boolean;
 };
 
-/** A conversation outlives a disconnection or its peer's leaving, read-only. A block hides it. */
+export type VisibleMessage = Row<'messages'> & { image: Omit<Row<'media'>, 'created_at'> | null };
+
+const isActive = (user: UserRef) =>
+  sql`exists (select from users where id = ${user} and is_active)`;
+
+/**
+ * A direct conversation outlives a disconnection or its peer's leaving, read-only, and a block
+ * hides it. A group's belongs to whoever is a member now, history included.
+ */
 export function visibleConversations(viewer: UserRef) {
-  const peer = sql<string>`(case when c.low_id = ${viewer} then c.high_id else c.low_id end)`;
+  const [low, high] = [sql.ref<string>('c.low_id'), sql.ref<string>('c.high_id')];
+  const peer = sql<string>`(case when ${low} = ${viewer} then ${high} else ${low} end)`;
   return sql<VisibleConversation>`(
-    select c.*, ${peer} as peer_id, (
-      exists (select from users where id = c.low_id and is_active)
-      and exists (select from users where id = c.high_id and is_active)
-      and ${areConnected(sql.ref('c.low_id'), sql.ref('c.high_id'))}
-    ) as can_send
+    select c.*, ${peer} as peer_id,
+      ${isActive(low)} and ${isActive(high)} and ${areConnected(low, high)} as can_send
     from conversations c
-    where (c.low_id = ${viewer} or c.high_id = ${viewer}) and ${noBlockBetween(viewer, peer)}
+    where (${low} = ${viewer} or ${high} = ${viewer}) and ${noBlockBetween(viewer, peer)}
+    union all
+    select c.*, null, ${isActive(viewer)}
+    from conversations c where c.group_id in ${groupsOf(viewer)}
   )`;
+}
+
+/** Everyone in a conversation, blocks aside. `conversation` is the alias of its row. */
+export function participantsOf(conversation: string) {
+  const column = (name: string) => sql.ref<string>(`${conversation}.${name}`);
+  return sql<string[]>`case
+    when ${column('group_id')} is null then array_remove(array[${column('low_id')}, ${column('high_id')}], null)
+    else array${membersOf(column('group_id'))}
+  end`;
 }
 
 /** Naming the conversation has it judged once, instead of again for each of its messages. */
 export function visibleMessages(viewer: UserRef, conversationId: string | Expression<string>) {
-  return sql<Row<'messages'>>`(
-    select m.* from messages m
+  return sql<VisibleMessage>`(
+    select m.*, (select to_json(f) from media f where f.id = m.media_id) as image
+    from messages m
     where m.conversation_id = ${conversationId} and ${passesModeration('m', 'sender_id', viewer)}
+      and ${noBlockBetween(viewer, sql.ref('m.sender_id'))}
       and exists (select from ${visibleConversations(viewer)} parent where parent.id = ${conversationId})
   )`;
 }

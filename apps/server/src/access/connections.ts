@@ -1,6 +1,7 @@
 import { CONNECTION_REQUESTS, type Relation } from '@coursemate/contract';
 import { sql } from 'kysely';
 import { DAY, earlier } from '../platform/clock.ts';
+import { groupsOf, membersOf } from './groups.ts';
 import type { UserRef } from './viewer.ts';
 
 /** Matches a table that keeps one row per pair of students, the lower id first. */
@@ -34,12 +35,26 @@ export function requestCutoff(now: Date): Date {
   return earlier(now, CONNECTION_REQUESTS.lifeDays * DAY);
 }
 
-/** At 16 or 17 a student takes requests only from their own institution. */
+/**
+ * At 16 or 17 a student is recommended to, and takes requests from, only their own institution and
+ * their approval groups. `student` is the alias of a row of users.
+ */
+export function isOpenTo(student: string, other: UserRef) {
+  const column = (name: string) => sql.ref(`${student}.${name}`);
+  return sql<boolean>`(
+    ${column('age_band')} = '18+'
+    or ${column('institution_id')} = (select institution_id from users where id = ${other})
+    or ${column('id')} in (
+      select fellow.id from ${groupsOf(other)} shared
+      join groups g on g.id = shared.id and g.visibility = 'approval',
+      lateral ${membersOf(sql.ref('g.id'))} fellow
+    )
+  )`;
+}
+
 function takesRequestsFrom(addressee: UserRef, requester: UserRef) {
   return sql<boolean>`exists (
-    select from users addressee, users requester
-    where addressee.id = ${addressee} and requester.id = ${requester}
-      and (addressee.age_band = '18+' or addressee.institution_id = requester.institution_id)
+    select from users addressee where addressee.id = ${addressee} and ${isOpenTo('addressee', requester)}
   )`;
 }
 

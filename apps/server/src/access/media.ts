@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import type { Row } from '../platform/database/tables.ts';
+import { visibleMessages } from './chat.ts';
+import { visibleResources } from './groups.ts';
 import { visiblePosts } from './posts.ts';
 import { visibleUsers } from './users.ts';
 import type { UserRef } from './viewer.ts';
@@ -20,6 +22,14 @@ export function visibleMedia(viewer: UserRef) {
         select from post_media attached
         join ${visiblePosts(viewer)} post on post.id = attached.post_id
         where attached.media_id = file.id
+      )
+      when file.purpose = 'resource' then exists (
+        select from ${visibleResources(viewer)} resource where resource.media_id = file.id
+      )
+      when file.purpose = 'message' then exists (
+        select from messages sent,
+          lateral ${visibleMessages(viewer, sql.ref('sent.conversation_id'))} message
+        where sent.media_id = file.id and message.seq = sent.seq
       )
     end
   )`;

@@ -1,23 +1,24 @@
 import { sql } from 'kysely';
 import type { Row } from '../platform/database/tables.ts';
 import { areConnected } from './connections.ts';
+import { isMember } from './groups.ts';
 import { passesModeration } from './moderation.ts';
-import { AUTHOR_BYLINE, visibleUsers, type Byline } from './users.ts';
+import { AUTHOR_BYLINE, visibleUsers, type Byline, type Sight } from './users.ts';
 import type { UserRef } from './viewer.ts';
 
 export type VisiblePost = Row<'posts'> & Byline;
 
 /** Each post that the viewer may see, with its author's byline. */
-export function visiblePosts(viewer: UserRef) {
+export function visiblePosts(viewer: UserRef, sight?: Sight) {
   return sql<VisiblePost>`(
     select p.*, ${AUTHOR_BYLINE}
     from posts p
-    join ${visibleUsers(viewer)} author on author.id = p.author_id
-    where ${passesModeration('p', 'author_id', viewer)} and (
-      p.audience = 'public'
-      or p.author_id = ${viewer}
-      or ${areConnected(viewer, sql.ref('p.author_id'))}
-    )
+    join ${visibleUsers(viewer, sight)} author on author.id = p.author_id
+    where ${passesModeration('p', 'author_id', viewer)} and case p.audience
+      when 'public' then true
+      when 'group' then ${isMember(viewer, sql.ref('p.group_id'))}
+      else p.author_id = ${viewer} or ${areConnected(viewer, sql.ref('p.author_id'))}
+    end
   )`;
 }
 

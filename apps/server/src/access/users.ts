@@ -23,23 +23,34 @@ export type Byline = Pick<
 export const AUTHOR_BYLINE = sql`author.display_name, author.photo_id, author.school,
   author.course_name, author.level, author.is_sample`;
 
+/** A group's admin goes on seeing, in that group's lists, a member who has blocked them. */
+export interface Sight {
+  asGroupAdmin?: boolean;
+}
+
+/** Everyone on the other side of a block with this student. */
+export function blockedWith(user: UserRef, { asGroupAdmin }: Sight = {}) {
+  const byMe = sql`select blocked_id as id from blocks where blocker_id = ${user}`;
+  return asGroupAdmin
+    ? sql<{ id: string }>`(${byMe})`
+    : sql<{
+        id: string;
+      }>`(${byMe} union all select blocker_id from blocks where blocked_id = ${user})`;
+}
+
 /** Written as a list, which PostgreSQL reads once for a query instead of probing for each row. */
-export function noBlockBetween(viewer: UserRef, other: UserRef) {
-  return sql<boolean>`(${other} in (
-    select blocked_id from blocks where blocker_id = ${viewer}
-    union all
-    select blocker_id from blocks where blocked_id = ${viewer}
-  )) is not true`;
+export function noBlockBetween(viewer: UserRef, other: UserRef, sight?: Sight) {
+  return sql<boolean>`(${other} in ${blockedWith(viewer, sight)}) is not true`;
 }
 
 /** Verified students who are not suspended, not leaving, and on neither side of a block. */
-export function visibleUsers(viewer: UserRef) {
+export function visibleUsers(viewer: UserRef, sight?: Sight) {
   // Unlike a join, these are looked up only for the rows that survive a sort and a limit.
   return sql<VisibleUser>`(
     select u.*,
       (select coalesce(short_name, name) from institutions where id = u.institution_id) as school,
       (select name from institutions where id = u.institution_id) as institution_name
     from users u
-    where u.is_active and ${noBlockBetween(viewer, sql.ref('u.id'))}
+    where u.is_active and ${noBlockBetween(viewer, sql.ref('u.id'), sight)}
   )`;
 }

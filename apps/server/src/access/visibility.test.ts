@@ -1,5 +1,13 @@
 import { afterAll, expect, test } from 'vitest';
-import { photo, refusal, startTestServer, upload } from '../testing/index.ts';
+import { QUIET_MS } from '../features/notifications/chat-push.ts';
+import {
+  groupOf,
+  photo,
+  refusal,
+  startTestServer,
+  uniquePushToken,
+  upload,
+} from '../testing/index.ts';
 import { ROUTE_ENTRIES, sampleCalls } from '../testing/sample-calls.ts';
 
 const server = await startTestServer();
@@ -7,184 +15,292 @@ afterAll(() => server.stop());
 const { db } = server;
 const now = server.clock.now();
 
-/** Each read of what other students made, and the marks that it shows when all is well. */
+/** Each read that could show another student, and the marks that it shows when all is well. */
 const SHOWS = {
   getProfile: ['name'],
   search: ['name'],
   listConnections: ['name'],
+  listRecommendations: ['name'],
   getPost: ['name', 'networkPost'],
   listUserPosts: ['name', 'networkPost', 'publicPost'],
-  getNetworkFeed: ['name', 'networkPost', 'publicPost'],
+  getNetworkFeed: ['name', 'networkPost', 'publicPost', 'groupPost'],
   getTrendingFeed: ['name', 'publicPost'],
   listComments: ['name', 'comment'],
-  getMediaFile: ['photo'],
-  getMediaRendition: ['avatar'],
-  listConversations: ['name', 'message'],
+  listNotifications: ['name', 'comment'],
+  listMembers: ['name'],
+  listGroupPosts: ['name', 'groupPost'],
+  listResources: ['name', 'resource'],
+  listConversations: ['name', 'message', 'groupMessage'],
   getConversation: ['name', 'message'],
   listMessages: ['message'],
   listMessageChanges: ['message'],
+  'listMessages in a group': ['name', 'groupMessage'],
+  'listMessageChanges in a group': ['name', 'groupMessage'],
+  getMediaFile: ['photo'],
+  'getMediaFile of a resource': ['resource'],
+  'getMediaFile of a message': ['groupMessage'],
+  getMediaRendition: ['avatar'],
+  getGroup: [],
+  searchGroups: [],
+  listMyGroups: [],
+  listBlocks: [],
+  getPushSettings: [],
 };
+const routeOf = (read) => read.split(' ')[0];
 
+const TEXTS = [
+  'name',
+  'networkPost',
+  'publicPost',
+  'groupPost',
+  'comment',
+  'resource',
+  'message',
+  'groupMessage',
+];
+
+/** An author who has made one of everything, and a viewer who can see it all. */
 async function plant() {
-  const mark = (kind) => `marked ${kind} ${crypto.randomUUID().slice(0, 8)}`;
   const marks = Object.fromEntries(
-    ['name', 'networkPost', 'publicPost', 'comment', 'message'].map((kind) => [kind, mark(kind)]),
+    TEXTS.map((kind) => [kind, `marked ${kind} ${crypto.randomUUID().slice(0, 8)}`]),
   );
-  const viewer = await server.student();
+  const course = { courseName: marks.name.slice(-8) };
+  const [viewer, admin, lookalike] = [
+    await server.student(),
+    await server.student(),
+    await server.student(course),
+  ];
   const author = await server.student(
-    { displayName: marks.name },
+    { displayName: marks.name, ...course },
     { ageBand: '16-17', guardianConsent: true },
   );
+  const { api } = author;
   await server.connect(viewer, author);
-  const { id: mediaId } = await upload(author, await photo());
-  const { id: photoId } = await upload(author, await photo(), { purpose: 'avatar' });
-  await author.api.updateMe({ body: { photoId } });
-  const post = (body) => author.api.createPost({ body });
+  const group = await groupOf(admin, [viewer, author]);
+  const uploaded = async (purpose) => (await upload(author, await photo(), { purpose })).id;
+  const [mediaId, photoId, resourceId, sentId] = await Promise.all(
+    ['post', 'avatar', 'resource', 'message'].map(uploaded),
+  );
+
+  await api.updateMe({ body: { photoId } });
+  const post = (body) => api.createPost({ body: { type: 'text', ...body } });
   const { id: postId } = await post({
     type: 'media',
     text: marks.networkPost,
     audience: 'network',
     mediaIds: [mediaId],
   });
-  await post({ type: 'text', text: marks.publicPost, audience: 'public' });
+  await post({ text: marks.publicPost, audience: 'public' });
+  await post({ text: marks.groupPost, audience: 'group', groupId: group.id });
+  await api.addResource({
+    params: { id: group.id },
+    body: { title: marks.resource, mediaId: resourceId },
+  });
   const mine = {
     id: (await viewer.api.createPost({ body: { type: 'text', text: 'Mine', audience: 'public' } }))
       .id,
   };
-  await author.api.addComment({ params: mine, body: { text: marks.comment } });
-  // Trending is ranked again.
-  server.clock.advance(2000);
-  const { id: conversationId } = await author.api.openConversation({ body: { userId: viewer.id } });
-  const say = (text) =>
-    author.api.sendMessage({
-      params: { id: conversationId },
-      body: { clientId: crypto.randomUUID(), text },
-    });
-  await say(marks.message);
-  const calls = sampleCalls({ userId: author.id, postId, conversationId, mediaId });
+  await api.addComment({ params: mine, body: { text: marks.comment } });
+  await server.finishJobs(QUIET_MS);
+
+  const pushToken = uniquePushToken();
+  await viewer.api.setPushToken({ body: { token: pushToken } });
+  await viewer.api.updatePushSettings({ body: { previews: true } });
+  const { id: conversationId } = await api.openConversation({ body: { userId: viewer.id } });
+  const say = (id, body) =>
+    api.sendMessage({ params: { id }, body: { clientId: crypto.randomUUID(), ...body } });
+  await say(conversationId, { text: marks.message });
+  await say(group.conversationId, { text: marks.groupMessage, mediaId: sentId });
+
+  const subjects = { userId: author.id, postId, conversationId, mediaId, groupId: group.id };
+  const calls = sampleCalls(subjects);
+  const inGroup = sampleCalls({ ...subjects, conversationId: group.conversationId });
   const reads = {
     ...calls,
     listComments: { params: mine },
+    'listMessages in a group': inGroup.listMessages,
+    'listMessageChanges in a group': inGroup.listMessageChanges,
+    'getMediaFile of a resource': { params: { id: resourceId } },
+    'getMediaFile of a message': { params: { id: sentId } },
     getMediaRendition: { params: { id: photoId, rendition: 'preview' } },
   };
-  Object.assign(marks, { photo: 'image/jpeg', avatar: 'image/webp' });
 
+  // Connections are never recommended, so another student does that read.
+  const reader = (name) => (name === 'listRecommendations' ? lookalike : viewer);
   const read = (name) =>
-    viewer.api[name](reads[name]).then(
-      (reply) => reply.headers?.['content-type'] ?? JSON.stringify(reply),
-      (error) => {
-        expect(error.status, name).toBe(404);
-        return error.message;
-      },
-    );
+    reader(name)
+      .api[routeOf(name)](reads[name])
+      .then(
+        (reply) => (name.startsWith('getMedia') ? 'a file' : JSON.stringify(reply)),
+        (error) => {
+          expect(error.status, name).toBe(404);
+          return error.message;
+        },
+      );
+  const marksIn = (text) => TEXTS.filter((kind) => text.includes(marks[kind]));
   async function sweep() {
     const seen = {};
     for (const name of Object.keys(SHOWS)) {
       const reply = await read(name);
-      seen[name] = Object.keys(marks).filter((kind) => reply.includes(marks[kind]));
+      seen[name] = reply === 'a file' ? SHOWS[name] : marksIn(reply);
     }
     return seen;
   }
-  return { viewer, author, calls, mine, say, read, sweep };
+  const pushed = () => marksIn(JSON.stringify(server.push.to(pushToken)));
+  return {
+    viewer,
+    lookalike,
+    admin,
+    author,
+    group,
+    conversationId,
+    calls,
+    mine,
+    say,
+    read,
+    sweep,
+    pushed,
+  };
 }
+
+const setUser =
+  (values) =>
+  ({ author }) =>
+    db.updateTable('users').set(values).where('id', '=', author.id).execute();
+const block = (blocker, blocked) => blocker.api.block({ params: { userId: blocked.id } });
+
+const OWN_POSTS = ['networkPost', 'photo', 'publicPost'];
+const IN_GROUP = ['groupPost', 'resource', 'groupMessage'];
+const PERSON = ['name', 'avatar', 'comment', ...OWN_POSTS, 'groupPost', 'resource'];
+const MESSAGES = ['message', 'groupMessage'];
+const EVERYTHING = [...PERSON, ...MESSAGES];
+
+const moderations = [
+  ['posts', 'author_id', [...OWN_POSTS, 'groupPost']],
+  ['comments', 'author_id', ['comment']],
+  ['resources', 'uploader_id', ['resource']],
+  ['messages', 'sender_id', MESSAGES],
+].flatMap(([table, column, hidden]) =>
+  ['hidden', 'removed'].map((moderation) => ({
+    cause: `${table} being ${moderation}`,
+    apply: ({ author }) =>
+      db.updateTable(table).set({ moderation }).where(column, '=', author.id).execute(),
+    hidden,
+  })),
+);
+
+/** `live` is what still arrives by socket afterwards, and `pushed` what queued pushes still hold. */
+const CAUSES = [
+  {
+    cause: 'my blocking them',
+    apply: ({ viewer, lookalike, author }) =>
+      Promise.all([viewer, lookalike].map((me) => block(me, author))),
+    hidden: EVERYTHING,
+    live: [],
+    listedAsBlocked: true,
+  },
+  {
+    cause: 'their blocking me',
+    apply: ({ viewer, lookalike, author }) =>
+      Promise.all([viewer, lookalike].map((me) => block(author, me))),
+    hidden: EVERYTHING,
+    live: [],
+  },
+  {
+    cause: 'suspension',
+    apply: setUser({ suspended_at: now }),
+    hidden: PERSON,
+    live: [],
+    pushed: [],
+  },
+  {
+    cause: 'asking for deletion',
+    apply: setUser({ deletion_requested_at: now }),
+    hidden: PERSON,
+    live: [],
+    pushed: [],
+  },
+  {
+    cause: 'losing verification',
+    apply: setUser({ verification_status: 'rejected' }),
+    hidden: PERSON,
+    live: [],
+    pushed: [],
+  },
+  {
+    cause: 'disconnecting',
+    apply: ({ viewer, author }) => viewer.api.removeConnection({ params: { userId: author.id } }),
+    hidden: ['networkPost', 'photo'],
+    live: ['groupMessage'],
+  },
+  {
+    cause: 'my removal from the group',
+    apply: ({ admin, viewer, group }) =>
+      admin.api.removeMember({ params: { id: group.id, userId: viewer.id } }),
+    hidden: IN_GROUP,
+    live: ['message'],
+  },
+  ...moderations,
+];
 
 const ACTS_ON_A_POST = ROUTE_ENTRIES.filter(([, { path }]) => path.startsWith('/posts/:id')).map(
   ([name]) => name,
 );
 
-const block = (blocker, blocked) =>
-  db
-    .insertInto('blocks')
-    .values({ blocker_id: blocker.id, blocked_id: blocked.id, created_at: now })
-    .execute();
-const setUser = ({ id }, values) =>
-  db.updateTable('users').set(values).where('id', '=', id).execute();
-const moderate =
-  (table, column, moderation) =>
-  ({ author }) =>
-    db.updateTable(table).set({ moderation }).where(column, '=', author.id).execute();
-
-const POSTS = ['networkPost', 'photo', 'publicPost'];
-const PERSON = ['name', 'avatar', 'comment', ...POSTS];
-
-/** [cause, how it is applied, the marks that it hides, whether new messages still arrive] */
-const CAUSES = [
-  [
-    'my blocking them',
-    ({ viewer, author }) => block(viewer, author),
-    [...PERSON, 'message'],
-    false,
-  ],
-  [
-    'their blocking me',
-    ({ viewer, author }) => block(author, viewer),
-    [...PERSON, 'message'],
-    false,
-  ],
-  ['suspension', ({ author }) => setUser(author, { suspended_at: now }), PERSON, false],
-  [
-    'asking for deletion',
-    ({ author }) => setUser(author, { deletion_requested_at: now }),
-    PERSON,
-    false,
-  ],
-  [
-    'losing verification',
-    ({ author }) => setUser(author, { verification_status: 'rejected' }),
-    PERSON,
-    false,
-  ],
-  [
-    'disconnecting',
-    ({ viewer, author }) => viewer.api.removeConnection({ params: { userId: author.id } }),
-    ['networkPost', 'photo'],
-    false,
-  ],
-  ['hiding posts', moderate('posts', 'author_id', 'hidden'), POSTS, true],
-  ['removing posts', moderate('posts', 'author_id', 'removed'), POSTS, true],
-  ['hiding comments', moderate('comments', 'author_id', 'hidden'), ['comment'], true],
-  ['removing comments', moderate('comments', 'author_id', 'removed'), ['comment'], true],
-  ['hiding messages', moderate('messages', 'sender_id', 'hidden'), ['message'], true],
-  ['removing messages', moderate('messages', 'sender_id', 'removed'), ['message'], true],
-];
-
 test('the sweep covers every social read', () => {
   const reads = ROUTE_ENTRIES.filter(
     ([, route]) => route.method === 'GET' && (route.access === 'verified' || route.transfer),
   );
-  expect(Object.keys(SHOWS).toSorted()).toEqual(reads.map(([name]) => name).toSorted());
+  expect(new Set(Object.keys(SHOWS).map(routeOf))).toEqual(new Set(reads.map(([name]) => name)));
 });
 
-test.each(CAUSES)(
-  '%s hides it from every read, count and socket',
-  async (_, apply, hidden, stillDelivers) => {
-    const planted = await plant();
-    const socket = await planted.viewer.socket();
-    expect(await planted.sweep()).toEqual(SHOWS);
+test.each(CAUSES)('$cause hides it from every read, count, push and socket', async (row) => {
+  const { apply, hidden, live = MESSAGES, listedAsBlocked = false } = row;
+  const remaining = (kinds) => kinds.filter((kind) => !hidden.includes(kind));
+  const planted = await plant();
+  const { api } = planted.viewer;
+  const [socket, typist] = [await planted.viewer.socket(), await planted.author.socket()];
+  expect(await planted.sweep()).toEqual(SHOWS);
 
-    await apply(planted);
-    const stillSeen = new Set(Object.values(await planted.sweep()).flat());
-    expect(stillSeen).toEqual(
-      new Set([...PERSON, 'message'].filter((kind) => !hidden.includes(kind))),
+  await apply(planted);
+  const { listBlocks, ...seen } = await planted.sweep();
+  expect(new Set(Object.values(seen).flat())).toEqual(new Set(remaining(EVERYTHING)));
+  expect(listBlocks).toEqual(listedAsBlocked ? ['name'] : []);
+
+  const unread = (await api.listConversations()).items.reduce(
+    (sum, chat) => sum + chat.unreadCount,
+    0,
+  );
+  expect(unread).toBe(remaining(MESSAGES).length);
+  expect((await api.getPost({ params: planted.mine })).commentCount).toBe(
+    remaining(['comment']).length,
+  );
+  const news = await api.listNotifications();
+  expect(news.unreadCount).toBe(news.items.length);
+  for (const name of hidden.includes('networkPost') ? ACTS_ON_A_POST : []) {
+    expect((await refusal(api[name](planted.calls[name]))).message, name).toBe(
+      'We could not find that post.',
     );
-    const { items } = await planted.viewer.api.listConversations();
-    expect(items[0]?.unreadCount ?? 0).toBe(hidden.includes('message') ? 0 : 1);
+  }
 
-    const { api } = planted.viewer;
-    expect((await api.getPost({ params: planted.mine })).commentCount).toBe(
-      hidden.includes('comment') ? 0 : 1,
-    );
-    for (const name of hidden.includes('networkPost') ? ACTS_ON_A_POST : []) {
-      expect(await refusal(api[name](planted.calls[name])), name).toMatchObject({
-        message: 'We could not find that post.',
-      });
-    }
+  await server.finishJobs(QUIET_MS);
+  expect(planted.pushed().filter((kind) => kind !== 'name')).toEqual(
+    row.pushed ?? remaining(MESSAGES),
+  );
 
-    await planted.say('Afterwards').catch(() => {});
-    await socket.settle();
-    expect(socket.all('message')).toHaveLength(stillDelivers ? 1 : 0);
-  },
-);
+  const chats = { message: planted.conversationId, groupMessage: planted.group.conversationId };
+  for (const [text, conversationId] of Object.entries(chats)) {
+    typist.send({ type: 'typing', conversationId });
+    await typist.settle();
+    await planted.say(conversationId, { text }).catch(() => {});
+  }
+  for (const _ of live) await socket.next('typing');
+  await socket.settle();
+  expect([
+    socket.all('message').map(({ message }) => message.text),
+    socket.all('typing').length,
+  ]).toEqual([live, live.length]);
+});
 
 test("no read gives away another student's address or age", async () => {
   const { author, read } = await plant();
@@ -196,11 +312,10 @@ test("no read gives away another student's address or age", async () => {
 });
 
 test('an author still sees their own hidden post, but not a removed one', async () => {
-  const planted = await plant();
-  const count = async () =>
-    (await planted.author.api.listUserPosts({ params: { id: planted.author.id } })).items.length;
-  await moderate('posts', 'author_id', 'hidden')(planted);
-  expect(await count()).toBe(2);
-  await moderate('posts', 'author_id', 'removed')(planted);
-  expect(await count()).toBe(0);
+  const { author } = await plant();
+  const countAfter = async (moderation) => {
+    await db.updateTable('posts').set({ moderation }).where('author_id', '=', author.id).execute();
+    return (await author.api.listUserPosts({ params: { id: author.id } })).items.length;
+  };
+  expect([await countAfter('hidden'), await countAfter('removed')]).toEqual([2, 0]);
 });

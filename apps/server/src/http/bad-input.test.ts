@@ -1,7 +1,7 @@
 import { MAX_BODY_BYTES, MAX_FRAME_BYTES } from '@coursemate/contract';
 import * as fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
-import { refusal, startTestServer, statusOf, times } from '../testing/index.ts';
+import { groupOf, refusal, startTestServer, statusOf, times } from '../testing/index.ts';
 import { ROUTE_ENTRIES, sampleCalls } from '../testing/sample-calls.ts';
 
 const server = await startTestServer({ RATE_LIMIT_SCALE: '100' });
@@ -14,6 +14,7 @@ const subjects = {
   postId: (await student.api.createPost({ body: { type: 'text', text: 'Hi', audience: 'public' } }))
     .id,
   mediaId: crypto.randomUUID(),
+  groupId: (await groupOf(student, [friend])).id,
   conversationId: conversation.id,
 };
 

@@ -40,7 +40,7 @@ test('the OpenAPI document has every route, with its schemas and its need for a 
     security: [{ accessToken: [] }],
     parameters: [{ name: 'id', in: 'path', required: true }],
     requestBody: {
-      content: { 'application/json': { schema: { required: ['clientId', 'text'] } } },
+      content: { 'application/json': { schema: { required: ['clientId'] } } },
     },
   });
 });

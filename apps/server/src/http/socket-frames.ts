@@ -7,6 +7,7 @@ import { validate } from './validation.ts';
 
 export interface FrameHandlers {
   send(socket: StudentSocket, frame: SendFrame): Promise<void>;
+  typing(socket: StudentSocket, conversationId: string): Promise<void>;
 }
 
 const CompiledFrame = z.compile(ClientFrame);
@@ -36,6 +37,7 @@ export async function answerFrame(
     if (json === undefined) throw fieldProblem('frame', 'That frame is not valid JSON.');
     const frame = validate(CompiledFrame, json, 'frame');
     if (frame.type === 'send') await handlers.send(socket, frame);
+    else if (frame.type === 'typing') await handlers.typing(socket, frame.conversationId);
     else if (frame.type === 'ping') socket.send({ type: 'pong' });
     else throw fieldProblem('type', 'This socket is already signed in.');
   } catch (error) {

@@ -8,6 +8,7 @@ import type { Ffmpeg } from './ffmpeg.ts';
 import type { JobQueue } from './job-queue.ts';
 import type { Keys } from './keys.ts';
 import type { Mailer } from './mail.ts';
+import type { PushService } from './push.ts';
 import type { RateLimits } from './rate-limits.ts';
 import type { DiskStorage } from './storage.ts';
 
@@ -22,6 +23,7 @@ export interface Context {
   bus: Bus;
   jobs: JobQueue;
   mailer: Mailer;
+  push: PushService;
   storage: DiskStorage;
   /** Undefined where ffmpeg is not installed. */
   ffmpeg: Ffmpeg | undefined;

@@ -19,19 +19,21 @@ export interface Job<Payload extends object = object> {
   retries?: Pick<QueueOptions, 'retryLimit' | 'retryDelay' | 'retryDelayMax'>;
   /** For work that repeats by itself, in milliseconds of the process's clock. */
   every?: number;
+  /** For repeating work that usually has nothing to do: no job is recorded unless this says so. */
+  isNeeded?(context: Context): Promise<boolean>;
 }
 
 /** Mail with a short-lived code: try soon and often, until well after the code has expired. */
 export const QUICK_RETRIES = { retryLimit: 40, retryDelay: 1, retryDelayMax: 30 };
 
-const SCHEDULE_CHECK_MS = 10_000;
+const SCHEDULE_CHECK_MS = 2000;
 
 export class JobQueue {
   readonly #boss: PgBoss;
   readonly #jobs: Job[];
   readonly #workerIds = new Map<string, string>();
   #scheduler: NodeJS.Timeout | undefined;
-  #scheduling: Promise<void> = Promise.resolve();
+  #scheduling: Promise<void> | undefined;
 
   constructor(database: Database, jobs: Job[], logger: Logger) {
     this.#jobs = jobs;
@@ -79,9 +81,11 @@ export class JobQueue {
     }
     await this.enqueueDue(context);
     this.#scheduler = setInterval(() => {
-      this.#scheduling = this.enqueueDue(context).catch((err: unknown) =>
-        context.logger.error({ err }, 'scheduled work could not be started'),
-      );
+      this.#scheduling ??= this.enqueueDue(context)
+        .catch((err: unknown) =>
+          context.logger.error({ err }, 'scheduled work could not be started'),
+        )
+        .finally(() => (this.#scheduling = undefined));
     }, SCHEDULE_CHECK_MS);
   }
 
@@ -95,6 +99,7 @@ export class JobQueue {
       .execute();
     for (const job of this.#jobs) {
       if (!job.every || waiting.some((row) => row.job === job.name)) continue;
+      if (job.isNeeded && !(await job.isNeeded(context))) continue;
       const due_at = later(now, job.every);
       await transact(context, async (tx) => {
         const claimed = await tx.db

@@ -47,3 +47,6 @@ export const isBefore = follows('<');
 
 /** The same, for a list sorted oldest first. */
 export const isAfter = follows('>');
+
+/** For search results: a rank, a folded name, then the id that breaks ties. */
+export const RankNameAndId = z.tuple([z.int32(), z.string().regex(/^[\p{L}\p{N} ]*$/u), z.guid()]);

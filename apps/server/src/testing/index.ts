@@ -6,3 +6,5 @@ export { clientFor, enrolment, PASSWORD, PROFILE, uniqueEmail, type Student } fr
 export { allPages, refusal, statusOf, times } from './expectations.ts';
 export { runServerProcess } from './process.ts';
 export { photo, silentVideo, upload } from './files.ts';
+export { groupOf } from './groups.ts';
+export { uniquePushToken } from './push-service.ts';

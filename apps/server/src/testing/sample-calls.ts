@@ -8,10 +8,11 @@ export interface Subjects {
   postId: string;
   conversationId: string;
   mediaId: string;
+  groupId: string;
 }
 
 /** A well-formed call of every route. The sweeps fail until a new route has its row here. */
-export function sampleCalls({ userId, postId, conversationId, mediaId }: Subjects): {
+export function sampleCalls({ userId, postId, conversationId, mediaId, groupId }: Subjects): {
   [Name in RouteName]: Call<Routes[Name]>;
 } {
   const email = uniqueEmail();
@@ -20,6 +21,8 @@ export function sampleCalls({ userId, postId, conversationId, mediaId }: Subject
   const conversation = { params: { id: conversationId } };
   const post = { params: { id: postId } };
   const upload = { params: { id: mediaId }, transfer: { headers: TUS_HEADERS } };
+  const group = { params: { id: groupId } };
+  const member = { params: { id: groupId, userId } };
   return {
     health: {},
     getConfig: {},
@@ -74,6 +77,35 @@ export function sampleCalls({ userId, postId, conversationId, mediaId }: Subject
     getMediaRendition: { params: { id: mediaId, rendition: 'preview' } },
     listUserPosts: user,
     getNetworkFeed: {},
+    createGroup: {
+      body: { name: 'Algebra', courseCode: 'MTH 101', description: '', visibility: 'open' },
+    },
+    searchGroups: { query: { q: 'cos 201' } },
+    listMyGroups: {},
+    getGroup: group,
+    updateGroup: { ...group, body: { name: 'Algebra', courseCode: 'MTH 101' } },
+    joinGroup: group,
+    leaveGroup: group,
+    listMembers: group,
+    acceptMember: member,
+    acceptAllMembers: group,
+    setMemberRole: { ...member, body: { role: 'admin' } },
+    removeMember: member,
+    listGroupPosts: group,
+    listResources: group,
+    addResource: { ...group, body: { title: 'Notes', mediaId } },
+    deleteResource: { params: { id: randomUUID() } },
+    listRecommendations: {},
+    dismissRecommendation: other,
+    listBlocks: {},
+    block: other,
+    unblock: other,
+    listNotifications: {},
+    markNotificationsRead: { body: { upToId: randomUUID() } },
+    getPushSettings: {},
+    updatePushSettings: { body: { previews: true } },
+    setPushToken: { body: { token: 'ExponentPushToken[sample]' } },
+    deleteMessage: { params: { id: conversationId, messageId: randomUUID() } },
     listConversations: {},
     openConversation: { body: { userId } },
     getConversation: conversation,
@@ -91,4 +123,5 @@ export const NOBODY: Subjects = {
   postId: randomUUID(),
   conversationId: randomUUID(),
   mediaId: randomUUID(),
+  groupId: randomUUID(),
 };

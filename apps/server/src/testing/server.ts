@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { startApp } from '../app.ts';
 import { readConfig } from '../platform/config.ts';
 import { createLogger } from '../platform/logger.ts';
 import { createTestDatabase } from './database.ts';
 import { Mailbox } from './mailbox.ts';
+import { pushStandIn } from './push-service.ts';
 import { enrolment } from './students.ts';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -19,6 +22,7 @@ function createTestClock() {
 /** The whole server in this process, on a free port, with an empty database of its own. */
 export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
   const database = await createTestDatabase();
+  const push = await pushStandIn();
   const clock = createTestClock();
   const logs: string[] = [];
   const printed: string[] = [];
@@ -48,6 +52,7 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
     url,
     clock,
     mailbox,
+    push,
     logs,
     printed,
     database,
@@ -57,6 +62,17 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}) {
     },
     get db() {
       return app.context.db;
+    },
+    /** Lets recorded jobs finish, moves the clock, then does the same for work that has fallen due. */
+    async finishJobs(milliseconds = 0) {
+      const unfinished = sql`select from pgboss.job where state < 'completed' limit 1`;
+      const drain = async () => {
+        while ((await unfinished.execute(app.context.db)).rows.length > 0) await sleep(10);
+      };
+      await drain();
+      clock.advance(milliseconds);
+      await app.context.jobs.enqueueDue(app.context);
+      await drain();
     },
     /** Stops, runs `meanwhile`, and starts again on the same port and data. */
     async restart(meanwhile?: () => unknown) {

@@ -1,3 +1,3 @@
 export { findInstitution, importInstitutions } from './institutions.ts';
 export { catalogueHandlers } from './routes.ts';
-export { requireKnownTags } from './tags.ts';
+export { requireKnownTags, tagBits } from './tags.ts';

@@ -12,3 +12,13 @@ export function requireKnownTags(kind: keyof Tags, tags: string[]): string[] {
     return known;
   });
 }
+
+export const MAX_TAGS_OF_A_KIND = 128;
+
+/** Profiles store these bits, so a new tag goes at the end of its list and none is ever moved. */
+export function tagBits(kind: keyof Tags, tags: string[]): string {
+  return TAGS[kind]
+    .map((tag) => (tags.includes(tag) ? '1' : '0'))
+    .join('')
+    .padEnd(MAX_TAGS_OF_A_KIND, '0');
+}

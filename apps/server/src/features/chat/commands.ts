@@ -3,7 +3,7 @@ import { isPair, pairColumns } from '../../access/connections.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { fieldProblem, Problem } from '../../platform/problem.ts';
 import { requireRelation } from '../profiles/index.ts';
-import { requireRev } from './conversations.ts';
+import { requireHead } from './conversations.ts';
 
 export function notConnected(): Problem {
   return new Problem('not_allowed', 'You can only message students you are connected with.');
@@ -55,7 +55,7 @@ export async function markRead(
   conversationId: string,
   seq: number,
 ) {
-  const readSeq = Math.min(seq, await requireRev(context, viewerId, conversationId));
+  const readSeq = Math.min(seq, (await requireHead(context, viewerId, conversationId)).rev);
   if (!(await advanceMarker(context, viewerId, conversationId, readSeq))) return;
   const event = { type: 'read', conversationId, readSeq } as const;
   context.afterCommit(() => context.bus.emit('deliver', { userIds: [viewerId], event }));

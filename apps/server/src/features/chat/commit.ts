@@ -2,10 +2,11 @@ import { randomBytes } from 'node:crypto';
 import type { NewMessage } from '@coursemate/contract';
 import { sql } from 'kysely';
 import { v7 as uuidv7 } from 'uuid';
-import { visibleConversations } from '../../access/chat.ts';
+import { participantsOf, visibleConversations, type VisibleMessage } from '../../access/chat.ts';
+import { blockedWith } from '../../access/users.ts';
 import type { Context } from '../../platform/context.ts';
 import { statement } from '../../platform/database/statement.ts';
-import { notFound, type Problem } from '../../platform/problem.ts';
+import { fieldProblem, notFound, Problem } from '../../platform/problem.ts';
 import { notConnected } from './commands.ts';
 import type { MessageRow } from './present.ts';
 
@@ -15,27 +16,53 @@ export interface Send extends NewMessage {
 }
 
 export type Outcome =
-  | { kind: 'stored'; row: MessageRow; recipientIds: string[] }
+  | { kind: 'stored'; row: MessageRow; recipientIds: string[]; blockedIds: string[] }
   | { kind: 'known'; row: MessageRow }
   | { kind: 'refused'; problem: Problem };
 
+/** A student who has the conversation open reads a message within this, and gets no push. */
+const PUSH_DELAY = sql`interval '2 seconds'`;
+
 interface Verdict {
   /** Null when the sender cannot see the conversation. */
-  peer_id: string | null;
   can_send: boolean | null;
   seq: number | null;
-  known: (Omit<MessageRow, 'sent_at'> & { sent_at: string }) | null;
+  image: MessageRow['image'];
+  known: (Omit<VisibleMessage, 'sent_at'> & { sent_at: string }) | null;
+  blocked_ids: string[] | null;
+  /** Only on the last message that each conversation gained. */
+  participant_ids: string[] | null;
 }
 
-function outcomeOf(send: Send, id: string, now: Date, verdict: Verdict | undefined): Outcome {
-  if (!verdict || verdict.can_send === null)
-    return { kind: 'refused', problem: notFound('conversation') };
-  const { known, seq, peer_id } = verdict;
-  if (known) return { kind: 'known', row: { ...known, sent_at: new Date(known.sent_at) } };
-  if (seq === null || peer_id === null) return { kind: 'refused', problem: notConnected() };
-  const { senderId: sender_id, clientId: client_id, text } = send;
-  const row = { id, seq, rev: seq, sender_id, client_id, text, sent_at: now };
-  return { kind: 'stored', row, recipientIds: [peer_id] };
+function refusalOf({ can_send, known }: Verdict): Problem {
+  if (can_send === null) return notFound('conversation');
+  if (known) return new Problem('conflict', 'That message was deleted.');
+  return can_send
+    ? fieldProblem('mediaId', 'That photo is no longer here. Add it again.')
+    : notConnected();
+}
+
+function outcomeOf(
+  send: Send & { id: string },
+  now: Date,
+  verdict: Verdict,
+  participantIds: string[],
+): Outcome {
+  const { known, seq, image, blocked_ids } = verdict;
+  if (known && known.moderation !== 'removed' && verdict.can_send !== null) {
+    return { kind: 'known', row: { ...known, image, sent_at: new Date(known.sent_at) } };
+  }
+  if (seq === null) return { kind: 'refused', problem: refusalOf(verdict) };
+  const { id, senderId: sender_id, clientId: client_id, text } = send;
+  const blockedIds = blocked_ids?.filter((userId) => participantIds.includes(userId)) ?? [];
+  return {
+    kind: 'stored',
+    row: { id, seq, rev: seq, sender_id, client_id, text, image, sent_at: now },
+    recipientIds: participantIds.filter(
+      (userId) => userId !== sender_id && !blockedIds.includes(userId),
+    ),
+    blockedIds,
+  };
 }
 
 /**
@@ -46,22 +73,26 @@ const judgeAndStore = statement(
   { batch: 'text', now: 'timestamptz' },
   ({ batch, now }) => sql<Verdict>`
     with judged as materialized (
-      select send.*, chat.peer_id, chat.can_send, (
+      select send.*, chat.can_send, (
+        select to_json(f) from media f
+        where f.id = send."mediaId" and f.owner_id = send."senderId"
+          and f.purpose = 'message' and f.kind = 'image'
+      ) as image, case when chat.kind = 'group' then array${blockedWith(sql.ref('send.senderId'))} end as blocked_ids, (
         select to_json(m) from messages m
         where m.sender_id = send."senderId" and m.client_id = send."clientId"
       ) as known
       from rows from (
         json_to_recordset(${batch}::json)
-        as (id uuid, "conversationId" uuid, "senderId" uuid, "clientId" uuid, text text)
+        as (id uuid, "conversationId" uuid, "senderId" uuid, "clientId" uuid, text text, "mediaId" uuid)
       ) with ordinality as send
       left join lateral (
-        select peer_id, can_send from ${visibleConversations(sql.ref('send.senderId'))} visible
+        select kind, can_send from ${visibleConversations(sql.ref('send.senderId'))} visible
         where visible.id = send."conversationId" limit 1
       ) chat on true
     ), accepted as materialized (
       select *, count(*) over (partition by "conversationId" order by ordinality desc) - 1 as followers
       -- "is null" would be estimated at one row, and the join below planned in quadratic time.
-      from judged where can_send and num_nulls(known) > 0
+      from judged where can_send and num_nulls(known) > 0 and num_nulls("mediaId", image) <> 1
     ), locked as materialized (
       select held.id, tally.added
       from (
@@ -72,16 +103,21 @@ const judgeAndStore = statement(
     ), raised as (
       update conversations c set rev = c.rev + locked.added, active_at = ${now}
       from locked where c.id = locked.id
-      returning c.id, c.rev
+      returning c.id, c.rev, locked.added, ${participantsOf('c')} as participant_ids
+    ), to_push as (
+      insert into chat_pushes select id, rev - added, ${now} + ${PUSH_DELAY} from raised
+      on conflict do nothing
     ), stored as (
-      insert into messages (id, conversation_id, seq, rev, sender_id, client_id, text, sent_at)
+      insert into messages (id, conversation_id, seq, rev, sender_id, client_id, text, media_id, sent_at)
       select accepted.id, raised.id, raised.rev - followers, raised.rev - followers,
-        "senderId", "clientId", text, ${now}
+        "senderId", "clientId", text, "mediaId", ${now}
       from accepted join raised on raised.id = accepted."conversationId"
       returning id, seq
     )
-    select peer_id, can_send, known, stored.seq
-    from judged left join stored using (id) order by ordinality`,
+    select can_send, known, image, blocked_ids, stored.seq, raised.participant_ids
+    from judged left join stored using (id)
+    left join raised on raised.id = judged."conversationId" and raised.rev = stored.seq
+    order by ordinality`,
 );
 
 /**
@@ -97,5 +133,15 @@ export async function commitSends({ db, clock }: Context, sends: Send[]): Promis
     ...send,
   }));
   const rows = await judgeAndStore(db, { batch: JSON.stringify(batch), now });
-  return batch.map((send, index) => outcomeOf(send, send.id, now, rows[index]));
+  const judged = rows.flatMap((verdict, index) => {
+    const send = batch[index];
+    return send ? [{ send, verdict }] : [];
+  });
+  const participants = new Map<string, string[]>();
+  for (const { send, verdict } of judged) {
+    if (verdict.participant_ids) participants.set(send.conversationId, verdict.participant_ids);
+  }
+  return judged.map(({ send, verdict }) =>
+    outcomeOf(send, now, verdict, participants.get(send.conversationId) ?? []),
+  );
 }

@@ -1,12 +1,10 @@
-import { PAGE_SIZE, type Conversation, type Person } from '@coursemate/contract';
+import { PAGE_SIZE, type Conversation } from '@coursemate/contract';
 import { sql } from 'kysely';
-import { visibleConversations, visibleMessages } from '../../access/chat.ts';
-import { visibleUsers } from '../../access/users.ts';
+import { visibleConversations, visibleMessages, type VisibleMessage } from '../../access/chat.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Row } from '../../platform/database/tables.ts';
 import { isBefore, keyset, TimeAndId } from '../../platform/paging.ts';
 import { notFound } from '../../platform/problem.ts';
-import { PERSON_COLUMNS, presentPerson } from '../profiles/index.ts';
+import { loadPeople } from '../profiles/index.ts';
 import { presentMessage } from './present.ts';
 
 const pages = keyset(TimeAndId, PAGE_SIZE.conversations);
@@ -17,8 +15,19 @@ function selectConversations({ db }: Context, viewerId: string) {
     .leftJoin('read_markers as marker', (join) =>
       join.onRef('marker.conversation_id', '=', 'chat.id').on('marker.user_id', '=', viewerId),
     )
-    .select(['chat.id', 'chat.kind', 'chat.rev', 'chat.active_at', 'chat.peer_id', 'chat.can_send'])
-    .select(['marker.read_seq']);
+    .select([
+      'chat.id',
+      'chat.kind',
+      'chat.rev',
+      'chat.active_at',
+      'chat.peer_id',
+      'chat.group_id',
+      'chat.can_send',
+    ])
+    .select([
+      'marker.read_seq',
+      sql<string | null>`(select name from groups where id = chat.group_id)`.as('group_name'),
+    ]);
 }
 
 type ConversationRow = Awaited<
@@ -28,7 +37,7 @@ type ConversationRow = Awaited<
 /** Each conversation's last message and unread count, as they stood at the `rev` already read. */
 async function loadPreviews({ db }: Context, viewerId: string, chats: ConversationRow[]) {
   const messages = visibleMessages(viewerId, sql.ref('chat.id'));
-  const { rows } = await sql<Row<'messages'> & { unread_count: number }>`
+  const { rows } = await sql<VisibleMessage & { unread_count: number }>`
     select latest.*, (
       select count(*) from ${messages} m
       where m.seq > chat.read_seq and m.seq <= chat.rev
@@ -47,27 +56,22 @@ async function loadPreviews({ db }: Context, viewerId: string, chats: Conversati
   return new Map(rows.map((row) => [row.conversation_id, row]));
 }
 
-async function loadPeers({ db }: Context, viewerId: string, chats: ConversationRow[]) {
-  const rows = await db
-    .selectFrom(visibleUsers(viewerId).as('person'))
-    .select(PERSON_COLUMNS)
-    .where(sql<boolean>`person.id = any (${chats.flatMap((chat) => chat.peer_id ?? [])}::uuid[])`)
-    .execute();
-  return new Map<string | null, Person>(rows.map((row) => [row.id, presentPerson(row.id, row)]));
-}
-
 /** Loads what the rows refer to in two queries, however many they are. */
 async function conversationPresenter(context: Context, viewerId: string, chats: ConversationRow[]) {
-  const [previews, peers] = await Promise.all([
-    loadPreviews(context, viewerId, chats),
-    loadPeers(context, viewerId, chats),
-  ]);
+  const previews = await loadPreviews(context, viewerId, chats);
+  const named = chats.map((chat) =>
+    chat.group_id ? previews.get(chat.id)?.sender_id : chat.peer_id,
+  );
+  const people = await loadPeople(context, viewerId, named);
   return (chat: ConversationRow): Conversation => {
     const preview = previews.get(chat.id);
     return {
       id: chat.id,
       kind: chat.kind,
-      peer: peers.get(chat.peer_id) ?? null,
+      peer: people.get(chat.peer_id) ?? null,
+      groupId: chat.group_id ?? undefined,
+      groupName: chat.group_name ?? undefined,
+      lastSender: chat.group_id ? people.get(preview?.sender_id) : undefined,
       lastMessage: preview ? presentMessage(preview, viewerId) : null,
       unreadCount: preview?.unread_count ?? 0,
       readSeq: chat.read_seq ?? 0,
@@ -98,13 +102,13 @@ export async function requireConversation(context: Context, viewerId: string, id
   return (await conversationPresenter(context, viewerId, [row]))(row);
 }
 
-/** The conversation's counter, or a 404 if the viewer cannot see it. */
-export async function requireRev({ db }: Context, viewerId: string, id: string): Promise<number> {
+/** The conversation's counter and kind, or a 404 if the viewer cannot see it. */
+export async function requireHead({ db }: Context, viewerId: string, id: string) {
   const row = await db
     .selectFrom(visibleConversations(viewerId).as('chat'))
-    .select('rev')
+    .select(['rev', 'kind'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) throw notFound('conversation');
-  return row.rev;
+  return row;
 }

@@ -1,17 +1,27 @@
-import { PAGE_SIZE, type MessageChanges } from '@coursemate/contract';
+import { PAGE_SIZE, type Conversation, type MessageChanges } from '@coursemate/contract';
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { visibleMessages } from '../../access/chat.ts';
+import { visibleMessages, type VisibleMessage } from '../../access/chat.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Row } from '../../platform/database/tables.ts';
 import { keyset } from '../../platform/paging.ts';
-import { requireRev } from './conversations.ts';
+import { loadPeople } from '../profiles/index.ts';
+import { requireHead } from './conversations.ts';
 import { presentMessage } from './present.ts';
 
 const pages = keyset(z.int32().min(0), PAGE_SIZE.messages);
 
 /** How far one reply moves the counter. Each step of the counter is at most one message. */
 export const CHANGES_PER_REPLY = 200;
+
+async function loadSenders(
+  context: Context,
+  viewerId: string,
+  kind: Conversation['kind'],
+  rows: VisibleMessage[],
+) {
+  const ids = kind === 'group' ? rows.map(({ sender_id }) => sender_id) : [];
+  return [...(await loadPeople(context, viewerId, ids)).values()];
+}
 
 export async function listMessages(
   context: Context,
@@ -20,7 +30,7 @@ export async function listMessages(
   cursor?: string,
 ) {
   const before = pages.read(cursor);
-  const rev = await requireRev(context, viewerId, id);
+  const { rev, kind } = await requireHead(context, viewerId, id);
   const rows = await context.db
     .selectFrom(visibleMessages(viewerId, id).as('message'))
     .selectAll()
@@ -35,6 +45,7 @@ export async function listMessages(
       (row) => presentMessage(row, viewerId),
     ),
     rev,
+    senders: await loadSenders(context, viewerId, kind, rows),
   };
 }
 
@@ -44,23 +55,26 @@ export async function listChanges(
   id: string,
   since: number,
 ): Promise<MessageChanges> {
-  const head = await requireRev(context, viewerId, id);
+  const { rev: head, kind } = await requireHead(context, viewerId, id);
   const rev = Math.min(head, since + CHANGES_PER_REPLY);
-  const { rows } = await sql<Row<'messages'> & { is_visible: boolean }>`
-    select changed.*, exists (
-      select from ${visibleMessages(viewerId, id)} visible where visible.seq = changed.seq
-    ) as is_visible
+  const { rows } = await sql<{ changed_id: string } & (VisibleMessage | { id: null })>`
+    select changed.id as changed_id, visible.*
     from (
-      select * from messages where conversation_id = ${id} and seq > ${since} and seq <= ${rev}
+      select id, seq, rev from messages where conversation_id = ${id} and seq > ${since} and seq <= ${rev}
       union all
-      select * from messages
+      select id, seq, rev from messages
       where conversation_id = ${id} and rev > seq and seq <= ${since} and rev > ${since} and rev <= ${rev}
     ) changed
+    left join lateral (
+      select * from ${visibleMessages(viewerId, id)} m where m.seq = changed.seq limit 1
+    ) visible on true
     order by changed.rev
   `.execute(context.db);
+  const visible = rows.flatMap((row) => (row.id === null ? [] : [row]));
   return {
-    messages: rows.filter((row) => row.is_visible).map((row) => presentMessage(row, viewerId)),
-    removedIds: rows.filter((row) => !row.is_visible).map((row) => row.id),
+    messages: visible.map((row) => presentMessage(row, viewerId)),
+    senders: await loadSenders(context, viewerId, kind, visible),
+    removedIds: rows.filter((row) => row.id === null).map((row) => row.changed_id),
     rev,
     hasMore: rev < head,
   };

@@ -254,6 +254,7 @@ test('catching up pages until done, and carries removals', async () => {
   expect(two.removedIds).toEqual([first.id]);
   expect(await changes(two.rev)).toEqual({
     messages: [],
+    senders: [],
     removedIds: [],
     rev: two.rev,
     hasMore: false,

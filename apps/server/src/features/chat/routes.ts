@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import { markRead, openConversation } from './commands.ts';
 import { listConversations, requireConversation } from './conversations.ts';
 import { listChanges, listMessages } from './history.ts';
+import { deleteMessage, relayTyping } from './live.ts';
 import { MessageSender } from './sender.ts';
 
 export function createChat(serverContext: Context) {
@@ -26,14 +27,21 @@ export function createChat(serverContext: Context) {
       listChanges(context, viewer.id, params.id, query.since),
     sendMessage: (_context, { viewer, params, body }) =>
       sender.send({ ...body, senderId: viewer.id, conversationId: params.id }),
+    deleteMessage: (context, { viewer, params }) =>
+      deleteMessage(context, viewer.id, params.id, params.messageId),
     markRead: (context, { viewer, params, body }) =>
       markRead(context, viewer.id, params.id, body.seq),
   } satisfies Partial<Handlers>;
 
   const frameHandlers: FrameHandlers = {
-    async send(socket, { conversationId, clientId, text }) {
-      await sender.send({ senderId: socket.viewer.id, conversationId, clientId, text }, socket);
+    async send(socket, { conversationId, clientId, text, mediaId }) {
+      await sender.send(
+        { senderId: socket.viewer.id, conversationId, clientId, text, mediaId },
+        socket,
+      );
     },
+    typing: (socket, conversationId) =>
+      relayTyping(serverContext, socket.viewer.id, conversationId),
   };
 
   return { handlers, frameHandlers };

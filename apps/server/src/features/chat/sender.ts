@@ -77,6 +77,12 @@ export class MessageSender {
       event: { type: 'message', conversationId, message },
       exceptSocketId: origin?.id,
     });
+    if (outcome.blockedIds.length > 0) {
+      bus.emit('deliver', {
+        userIds: outcome.blockedIds,
+        event: { type: 'rev', conversationId, rev: message.rev },
+      });
+    }
     bus.emit('deliver', {
       userIds: outcome.recipientIds,
       event: { type: 'message', conversationId, message: { ...message, clientId: undefined } },

@@ -1,17 +1,19 @@
 import { v7 as uuidv7 } from 'uuid';
 import { transact, type Context } from '../../platform/context.ts';
 import { Problem } from '../../platform/problem.ts';
+import { notify } from '../notifications/index.ts';
 import { lockPost } from '../posts/index.ts';
 import { requireComment } from './queries.ts';
 
 export function addComment(context: Context, authorId: string, postId: string, text: string) {
   return transact(context, async (tx) => {
-    await lockPost(tx, authorId, postId);
+    const post = await lockPost(tx, authorId, postId);
     const id = uuidv7();
     await tx.db
       .insertInto('comments')
       .values({ id, post_id: postId, author_id: authorId, text, created_at: tx.clock.now() })
       .execute();
+    await notify(tx, [post.author_id], { kind: 'comment', actor_id: authorId, comment_id: id });
     return requireComment(tx, authorId, id);
   });
 }

@@ -1,9 +1,15 @@
-import { CONNECTION_REQUESTS, type Relation } from '@coursemate/contract';
+import { CONNECTION_REQUESTS, type NotificationKind, type Relation } from '@coursemate/contract';
 import { isPair, pairColumns, relationTo } from '../../access/connections.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { fieldProblem, notFound, Problem } from '../../platform/problem.ts';
-import { lockAccount, requireRelation } from '../profiles/index.ts';
+import { notify } from '../notifications/index.ts';
+import { lockAccounts, requireRelation } from '../profiles/index.ts';
 import { countSentRequests } from './queries.ts';
+
+const NEWS: Partial<Record<Relation, NotificationKind>> = {
+  received: 'connection_request',
+  connected: 'connection_accepted',
+};
 
 /** One student's view of the other. */
 async function loadRelation({ db, clock }: Context, viewerId: string, otherId: string) {
@@ -25,10 +31,8 @@ function changePair(
 ): Promise<{ relation: Relation }> {
   return transact(context, async (tx) => {
     if (viewerId === otherId) throw fieldProblem('userId', 'You cannot connect with yourself.');
-    await requireRelation(tx, viewerId, otherId);
-    for (const id of [viewerId, otherId].toSorted()) await lockAccount(tx, id);
-
-    const mine = await loadRelation(tx, viewerId, otherId);
+    await lockAccounts(tx, [viewerId, otherId]);
+    const mine = await requireRelation(tx, viewerId, otherId);
     const theirs = await loadRelation(tx, otherId, viewerId);
     await change(tx, mine, theirs);
 
@@ -37,6 +41,8 @@ function changePair(
       const event = { type: 'relation', userId: aboutId } as const;
       if (relation !== before)
         tx.afterCommit(() => tx.bus.emit('deliver', { userIds: [userId], event }));
+      const kind = userId === otherId && relation !== before && NEWS[relation];
+      if (kind) await notify(tx, [userId], { kind, actor_id: aboutId });
       return { relation };
     };
     await tellIfChanged(otherId, viewerId, theirs);

@@ -1,5 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import { connectionsOf } from '../../access/connections.ts';
+import { groupsOf } from '../../access/groups.ts';
 import { visiblePosts, type VisiblePost } from '../../access/posts.ts';
 import type { Context } from '../../platform/context.ts';
 import { statement } from '../../platform/database/statement.ts';
@@ -12,7 +13,7 @@ const PAGE = { viewer: 'uuid', before: 'bigint' } as const;
 const limit = sql.lit(postPages.limit);
 
 function sourcesOf(viewer: Expression<string>) {
-  return sql`(select id from ${connectionsOf(viewer)} connection union all select ${viewer})`;
+  return sql`(select id from ${connectionsOf(viewer)} connection union all select id from ${groupsOf(viewer)} mine union all select ${viewer})`;
 }
 
 /** Checks one candidate at a time, so that a sorted list is read only as far as the page needs. */
@@ -29,7 +30,7 @@ const walkRecentPosts = statement(
       where position < ${before}
         and position >= (select least(${before}, max(position) + 1) - ${sql.lit(RECENT_WINDOW)} from posts)
         -- "is true" keeps this a hash lookup during the walk, instead of a join.
-        and (author_id in ${sourcesOf(viewer)}) is true
+        and (source_id in ${sourcesOf(viewer)}) is true
       order by position desc offset 0
     ) candidate, ${visibleAt(viewer, sql.ref('candidate.position'))} post
     order by candidate.position desc limit ${limit}`,
@@ -44,7 +45,7 @@ const mergeSources = statement(
   ({ viewer, before }) => sql<VisiblePost>`
     with heads as materialized (
       select source.id, head.position from ${sourcesOf(viewer)} source, lateral (
-        select position from posts where author_id = source.id and position < ${before}
+        select position from posts where source_id = source.id and position < ${before}
         order by position desc limit 1
       ) head
     ), floor as materialized (
@@ -57,14 +58,14 @@ const mergeSources = statement(
     )
     select post.* from heads, floor, lateral (
       select * from ${visiblePosts(viewer)} v
-      where v.author_id = heads.id and v.position between floor.position and heads.position
+      where v.source_id = heads.id and v.position between floor.position and heads.position
       order by v.position desc limit ${limit}
     ) post
     where heads.position >= floor.position
     order by post.position desc limit ${limit}`,
 );
 
-/** The newest visible posts by the viewer and their connections, from before a position. */
+/** The newest visible posts of the viewer, their connections and their groups, from before a position. */
 export async function loadNetworkPosts({ db }: Context, viewer: string, before: number) {
   const recent = await walkRecentPosts(db, { viewer, before });
   return recent.length === postPages.limit ? recent : mergeSources(db, { viewer, before });

@@ -8,7 +8,9 @@ import { makeVideoRenditions } from './video-renditions.ts';
 
 /** Every column that refers to a file. A test holds this list to the schema's foreign keys. */
 export const MEDIA_REFERENCES = [
+  ['messages', 'media_id'],
   ['post_media', 'media_id'],
+  ['resources', 'media_id'],
   ['users', 'photo_id'],
 ] as const;
 

@@ -5,7 +5,7 @@ export function mediaUrl(id: string, rendition?: Rendition): string {
   return rendition ? `/media/${id}/${rendition}` : `/media/${id}`;
 }
 
-export function presentMedia(row: Row<'media'>, alt?: string): MediaItem {
+export function presentMedia(row: Omit<Row<'media'>, 'created_at'>, alt?: string): MediaItem {
   return {
     id: row.id,
     kind: row.kind,

@@ -1,7 +1,10 @@
 import type { NewPost } from '@coursemate/contract';
+import { sql } from 'kysely';
 import { v7 as uuidv7 } from 'uuid';
+import { isAdmin } from '../../access/groups.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { Problem } from '../../platform/problem.ts';
+import { requireMember } from '../groups/index.ts';
 import { attachMedia, deleteAttachedMedia } from './attached-media.ts';
 import { lockPost } from './lock.ts';
 import { createPoll } from './polls.ts';
@@ -9,11 +12,20 @@ import { createQuiz } from './quizzes.ts';
 
 export function createPost(context: Context, authorId: string, post: NewPost): Promise<string> {
   const id = uuidv7();
-  const { type, text, audience, mediaIds, altTexts, poll, quiz } = post;
+  const { type, text, audience, groupId, mediaIds, altTexts, poll, quiz } = post;
   return transact(context, async (tx) => {
+    if (groupId) await requireMember(tx, authorId, groupId, { hold: true });
     await tx.db
       .insertInto('posts')
-      .values({ id, author_id: authorId, type, text, audience, created_at: tx.clock.now() })
+      .values({
+        id,
+        author_id: authorId,
+        type,
+        text,
+        audience,
+        group_id: groupId,
+        created_at: tx.clock.now(),
+      })
       .execute();
     if (mediaIds?.length) await attachMedia(tx, { id, authorId }, mediaIds, altTexts);
     if (poll) await createPoll(tx, id, poll);
@@ -24,9 +36,20 @@ export function createPost(context: Context, authorId: string, post: NewPost): P
 
 export function deletePost(context: Context, viewerId: string, id: string): Promise<void> {
   return transact(context, async (tx) => {
-    const post = await lockPost(tx, viewerId, id);
-    if (post.author_id !== viewerId)
+    // Authors and admins need not be able to see it: one may have left, the other been blocked.
+    const mine = await tx.db
+      .selectFrom('posts')
+      .select('id')
+      .where('id', '=', id)
+      .where((where) =>
+        where('author_id', '=', viewerId).or(isAdmin(viewerId, sql.ref('posts.group_id'))),
+      )
+      .forUpdate()
+      .executeTakeFirst();
+    if (!mine) {
+      await lockPost(tx, viewerId, id);
       throw new Problem('not_allowed', 'You can only delete your own posts.');
+    }
     await deleteAttachedMedia(tx, id);
     await tx.db.deleteFrom('posts').where('id', '=', id).execute();
   });

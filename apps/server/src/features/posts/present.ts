@@ -1,8 +1,10 @@
 import { PAGE_SIZE, type Page, type Post } from '@coursemate/contract';
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { isAdmin } from '../../access/groups.ts';
 import { visibleComments, type VisiblePost } from '../../access/posts.ts';
 import type { Context } from '../../platform/context.ts';
+import { isAnyOf } from '../../platform/database/expressions.ts';
 import { keyset } from '../../platform/paging.ts';
 import { presentPerson } from '../profiles/index.ts';
 import { loadAttachedMedia } from './attached-media.ts';
@@ -26,6 +28,21 @@ async function loadReactions({ db }: Context, viewerId: string, postIds: string[
   return new Map(rows.map((row) => [row.id, row]));
 }
 
+async function loadGroups({ db }: Context, viewerId: string, postIds: string[]) {
+  const rows = await db
+    .selectFrom('posts')
+    .innerJoin('groups', 'groups.id', 'posts.group_id')
+    .select([
+      'posts.id as postId',
+      'groups.id',
+      'groups.name',
+      isAdmin(viewerId, sql.ref('groups.id')).as('isAdmin'),
+    ])
+    .where(isAnyOf('posts.id', postIds))
+    .execute();
+  return new Map(rows.map(({ postId, ...group }) => [postId, group]));
+}
+
 /** Loads what the posts hold, with one query for each kind of part that any of them has. */
 export async function postPresenter(context: Context, viewerId: string, rows: VisiblePost[]) {
   function forPosts<Part>(
@@ -35,7 +52,11 @@ export async function postPresenter(context: Context, viewerId: string, rows: Vi
     const ids = rows.filter(which).map(({ id }) => id);
     return ids.length > 0 ? load(ids) : Promise.resolve(undefined);
   }
-  const [media, polls, quizzes, reactions] = await Promise.all([
+  const [groups, media, polls, quizzes, reactions] = await Promise.all([
+    forPosts(
+      ({ group_id }) => group_id !== null,
+      (ids) => loadGroups(context, viewerId, ids),
+    ),
     forPosts(
       ({ type }) => type === 'media',
       (ids) => loadAttachedMedia(context, ids),
@@ -60,6 +81,7 @@ export async function postPresenter(context: Context, viewerId: string, rows: Vi
     type: row.type,
     text: row.text,
     audience: row.audience,
+    group: groups?.get(row.id),
     media: media?.get(row.id) ?? [],
     poll: polls?.get(row.id),
     quiz: quizzes?.get(row.id),

@@ -2,7 +2,7 @@ import type { Handlers } from '../../http/handlers.ts';
 import { createPost, deletePost } from './commands.ts';
 import { setLike } from './likes.ts';
 import { vote } from './polls.ts';
-import { listUserPosts, requirePost } from './queries.ts';
+import { listGroupPosts, listUserPosts, requirePost } from './queries.ts';
 import { attemptQuiz } from './quizzes.ts';
 
 export const postHandlers = {
@@ -22,4 +22,6 @@ export const postHandlers = {
     attemptQuiz(context, viewer.id, params.id, body.answers),
   listUserPosts: (context, { viewer, params, query }) =>
     listUserPosts(context, viewer.id, params.id, query.cursor),
+  listGroupPosts: (context, { viewer, params, query }) =>
+    listGroupPosts(context, viewer.id, params.id, query.cursor),
 } satisfies Partial<Handlers>;

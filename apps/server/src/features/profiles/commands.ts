@@ -1,7 +1,8 @@
-import type { ProfileChanges } from '@coursemate/contract';
+import { foldForSearch, type ProfileChanges } from '@coursemate/contract';
 import { transact, type Context } from '../../platform/context.ts';
+import { isAnyOf } from '../../platform/database/expressions.ts';
 import { fieldProblem } from '../../platform/problem.ts';
-import { findInstitution, requireKnownTags } from '../catalogue/index.ts';
+import { findInstitution, requireKnownTags, tagBits } from '../catalogue/index.ts';
 import { requireOwnMedia } from '../media/index.ts';
 import { searchNameOf } from './search.ts';
 
@@ -15,8 +16,21 @@ export function lockAccount(tx: Context, userId: string) {
     .executeTakeFirstOrThrow();
 }
 
+/** The same for several, always in one order so that two callers cannot deadlock. */
+export function lockAccounts(tx: Context, userIds: string[]) {
+  return tx.db
+    .selectFrom('users')
+    .select(['id', 'verified_at'])
+    .where(isAnyOf('id', userIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function updateProfile(context: Context, userId: string, changes: ProfileChanges) {
-  const { displayName, institutionId, interests, goals, photoId } = changes;
+  const { displayName, institutionId, courseName, photoId } = changes;
+  const interests = changes.interests && requireKnownTags('interests', changes.interests);
+  const goals = changes.goals && requireKnownTags('goals', changes.goals);
   return transact(context, async (tx) => {
     const account = await lockAccount(tx, userId);
     const changesSchool = institutionId !== undefined && institutionId !== account.institution_id;
@@ -36,10 +50,13 @@ export function updateProfile(context: Context, userId: string, changes: Profile
         search_name: displayName && searchNameOf(displayName),
         institution_id: institutionId,
         faculty: changes.faculty,
-        course_name: changes.courseName,
+        course_name: courseName,
+        course_key: courseName && foldForSearch(courseName),
         level: changes.level,
-        interests: interests && requireKnownTags('interests', interests),
-        goals: goals && requireKnownTags('goals', goals),
+        interests,
+        interest_bits: interests && tagBits('interests', interests),
+        goals,
+        goal_bits: goals && tagBits('goals', goals),
         learning_style: changes.learningStyle,
         bio: changes.bio,
         photo_id: photoId,

@@ -1,11 +1,12 @@
-import type { Me, Profile, Relation } from '@coursemate/contract';
+import type { Me, Person, Profile, Relation } from '@coursemate/contract';
 import { sql } from 'kysely';
 import { connectionsOf, relationTo } from '../../access/connections.ts';
 import { visibleUsers } from '../../access/users.ts';
 import type { Context } from '../../platform/context.ts';
+import { isAnyOf } from '../../platform/database/expressions.ts';
 import { notFound } from '../../platform/problem.ts';
 import { findInstitution } from '../catalogue/index.ts';
-import { photoUrlOf, presentRelatedPerson } from './present.ts';
+import { photoUrlOf, presentPerson, presentRelatedPerson } from './present.ts';
 
 /** What `presentPerson` needs from `visibleUsers(viewer).as('person')`. */
 export const PERSON_COLUMNS = [
@@ -46,8 +47,29 @@ export async function loadMe(context: Context, userId: string): Promise<Me> {
     bio: row.bio,
     profileComplete: row.profile_complete,
     verificationStatus: row.verification_status,
+    visibilityRev: row.visibility_rev,
     createdAt: row.created_at.toISOString(),
   };
+}
+
+/** Those of these students whom the viewer can see, by id. */
+export async function loadPeople(
+  { db }: Context,
+  viewerId: string,
+  ids: (string | null | undefined)[],
+) {
+  const known = [...new Set(ids)].filter((id) => typeof id === 'string');
+  const rows =
+    known.length === 0
+      ? []
+      : await db
+          .selectFrom(visibleUsers(viewerId).as('person'))
+          .select(PERSON_COLUMNS)
+          .where(isAnyOf('person.id', known))
+          .execute();
+  return new Map<string | null | undefined, Person>(
+    rows.map((row) => [row.id, presentPerson(row.id, row)]),
+  );
 }
 
 function selectStudent({ db, clock }: Context, viewerId: string, userId: string) {

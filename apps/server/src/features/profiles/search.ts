@@ -1,14 +1,14 @@
 import { foldForSearch, PAGE_SIZE } from '@coursemate/contract';
 import { sql } from 'kysely';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { relationTo } from '../../access/connections.ts';
 import { visibleUsers } from '../../access/users.ts';
 import type { Context } from '../../platform/context.ts';
-import { keyset } from '../../platform/paging.ts';
+import { holdsEveryWord } from '../../platform/database/expressions.ts';
+import { keyset, RankNameAndId } from '../../platform/paging.ts';
 import { presentRelatedPerson } from './present.ts';
 import { PERSON_COLUMNS } from './queries.ts';
 
-const RankNameAndId = z.tuple([z.int32(), z.string().regex(/^[\p{L}\p{N} ]*$/u), z.guid()]);
 const pages = keyset(RankNameAndId, PAGE_SIZE.people);
 
 interface Search {
@@ -22,25 +22,9 @@ export function searchNameOf(displayName: string): string {
   return Array.from(foldForSearch(displayName)).slice(0, 100).join('');
 }
 
-/** The index holds runs of three letters. For a shorter word it would be read from end to end. */
-const SHORTEST_INDEXED = 3;
-
 /** Ranks 0 and 1 are at my school. Within each pair, a match at the start of a word comes first. */
 const MY_SCHOOL = 0;
 const ELSEWHERE = 2;
-
-/**
- * Words match anywhere in a name, since Babatunde goes by Tunde. Folding leaves only letters and
- * digits, so nothing typed can act as a wildcard.
- */
-function nameMatches(phrase: string) {
-  const words = phrase.split(' ').toSorted((a, b) => b.length - a.length);
-  const patterns = words.map((word) => `%${word}%`);
-  const everyWord = sql<boolean>`person.search_name like all (${patterns}::text[])`;
-  if ((words[0] ?? '').length < SHORTEST_INDEXED) return everyWord;
-  // The index serves a single pattern but not "like all", so the longest word is named twice.
-  return sql<boolean>`person.search_name like ${patterns[0]} and ${everyWord}`;
-}
 
 function findPeople(
   { db, clock }: Context,
@@ -57,7 +41,7 @@ function findPeople(
     .select(relationTo(viewerId, sql.ref('person.id'), clock.now()).as('relation'))
     .where('person.id', '<>', viewerId)
     .where('person.institution_id', place === MY_SCHOOL ? '=' : '<>', mySchool)
-    .$if(phrase !== '', (query) => query.where(nameMatches(phrase)))
+    .$if(phrase !== '', (query) => query.where(holdsEveryWord('person.search_name', phrase)))
     .$if(after !== undefined, (query) =>
       query.where(
         sql<boolean>`(${rank}, person.search_name, person.id) > (${sql.join(after ?? [])})`,

@@ -16,16 +16,26 @@ const FATES = {
   'conversations.high_id': 'kept nameless',
   'conversations.low_id': 'kept nameless',
   'credentials.user_id': 'erased',
+  'dismissals.candidate_id': 'erased',
+  'dismissals.user_id': 'erased',
   'email_codes.user_id': 'erased',
+  'groups.owner_id': 'kept nameless',
   'likes.user_id': 'erased',
   'media.owner_id': 'erased',
+  'memberships.user_id': 'erased',
   'messages.sender_id': 'kept nameless',
+  'notifications.actor_id': 'erased',
+  'notifications.user_id': 'erased',
   'password_resets.user_id': 'erased',
   'poll_votes.user_id': 'kept nameless',
   'posts.author_id': 'erased',
+  'push_settings.user_id': 'erased',
   'quiz_attempts.user_id': 'erased',
   'read_markers.user_id': 'erased',
+  'recommendations.candidate_id': 'erased',
+  'recommendations.user_id': 'erased',
   'request_keys.user_id': 'erased',
+  'resources.uploader_id': 'erased',
   'sign_ins.user_id': 'erased',
   'uploads.owner_id': 'erased',
 };
@@ -48,9 +58,11 @@ test('no column holds an id without a foreign key to say what it refers to', asy
       where contype = 'f' and conrelid::regclass::text = table_name and ordinal_position = any (conkey)
     ) order by 1
   `.execute(server.db);
-  // A check makes the requester one of the pair, and a client's id refers to nothing of ours.
+  // A check makes the requester one of the pair, a client's id refers to nothing of ours,
+  // and a post's source copies one of its two other references.
   expect(rows.map(({ reference }) => reference)).toEqual([
     'connections.requester_id',
     'messages.client_id',
+    'posts.source_id',
   ]);
 });

@@ -1,12 +1,16 @@
 import type {
   AgeBand,
   Audience,
+  GroupRole,
+  GroupVisibility,
   InstitutionType,
   LearningStyle,
   Level,
   MediaKind,
   MediaPurpose,
+  NotificationKind,
   PostType,
+  PushSettings,
   VerificationStatus,
 } from '@coursemate/contract';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
@@ -43,6 +47,10 @@ export interface Tables {
     learning_style: LearningStyle | null;
     bio: Generated<string>;
     photo_id: string | null;
+    interest_bits: string | null;
+    goal_bits: string | null;
+    course_key: string | null;
+    visibility_rev: Generated<number>;
     verification_status: Generated<VerificationStatus>;
     is_sample: boolean;
     created_at: Date;
@@ -102,6 +110,8 @@ export interface Tables {
     type: PostType;
     text: string;
     audience: Audience;
+    group_id: string | null;
+    source_id: GeneratedAlways<string>;
     like_count: Generated<number>;
     comment_count: Generated<number>;
     vote_count: Generated<number>;
@@ -165,7 +175,8 @@ export interface Tables {
   trending_rankings: { id: string; ranked_at: Date; fresh_until: Date; positions: number[] };
   conversations: {
     id: string;
-    kind: 'direct';
+    kind: 'direct' | 'group';
+    group_id: string | null;
     low_id: string | null;
     high_id: string | null;
     rev: Generated<number>;
@@ -178,11 +189,64 @@ export interface Tables {
     rev: number;
     sender_id: string | null;
     client_id: string;
+    media_id: string | null;
     text: string;
     moderation: Moderation;
     sent_at: Date;
   };
   read_markers: { user_id: string; conversation_id: string; read_seq: number };
+  groups: {
+    id: string;
+    institution_id: string;
+    owner_id: string | null;
+    name: string;
+    course_code: string;
+    description: string;
+    visibility: GroupVisibility;
+    search_name: string;
+    course_key: string;
+    created_at: Date;
+  };
+  memberships: {
+    group_id: string;
+    user_id: string;
+    status: 'requested' | 'active' | 'out';
+    role: GroupRole;
+    was_removed: Generated<boolean>;
+    since: Date;
+  };
+  resources: {
+    id: string;
+    group_id: string;
+    uploader_id: string;
+    media_id: string;
+    title: string;
+    moderation: Moderation;
+    created_at: Date;
+  };
+  dismissals: { user_id: string; candidate_id: string };
+  recommendations: {
+    user_id: string;
+    candidate_id: string;
+    score: number;
+    shared_tags: string[];
+    profile_key: string;
+    computed_at: Date;
+  };
+  notifications: {
+    id: string;
+    user_id: string;
+    kind: NotificationKind;
+    actor_id: string;
+    comment_id: string | null;
+    group_id: string | null;
+    is_read: Generated<boolean>;
+    created_at: Date;
+  };
+  push_settings: { user_id: string } & PushSettings;
+  push_tokens: { sign_in_id: string; token: string };
+  push_receipts: { ticket: string; token: string; due_at: Date };
+  chat_pushes: { conversation_id: string; pushed_seq: number; due_at: Date };
   request_keys: {
     user_id: string;
     key: string;

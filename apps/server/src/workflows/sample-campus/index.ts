@@ -9,6 +9,7 @@ import { earlier, MINUTE } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
 import { StartupError } from '../../platform/startup-error.ts';
 import { CONNECTIONS, STUDENTS, WAITING_REQUESTS, type Handle } from './cast.ts';
+import { formGroups } from './groups.ts';
 import { MESSAGES } from './messages.ts';
 import { publishPosts } from './publish.ts';
 
@@ -50,7 +51,9 @@ async function populate(tx: Context, passwordHash: string): Promise<void> {
   }
   for (const [from, to] of CONNECTIONS) await acceptConnection(founding, idOf(to), idOf(from));
 
-  await publishPosts((minutesAgo) => backdated(tx, minutesAgo), idOf);
+  const at = (minutesAgo: number) => backdated(tx, minutesAgo);
+  await publishPosts(at, idOf);
+  await formGroups(at, idOf);
   for (const [minutesAgo, from, to, text] of MESSAGES) {
     const then = backdated(tx, minutesAgo);
     const senderId = idOf(from);

@@ -30,6 +30,11 @@ create table users (
   learning_style text,
   bio text not null default '',
   photo_id uuid,
+  -- For matching: a bit for each tag of the vocabulary, and the course's name folded.
+  interest_bits bit(128),
+  goal_bits bit(128),
+  course_key text,
+  visibility_rev integer not null default 0,
   verification_status text not null default 'unverified'
     check (verification_status in ('unverified', 'pending', 'verified', 'rejected')),
   is_sample boolean not null,
@@ -47,6 +52,7 @@ create table users (
   check (profile_complete or verification_status <> 'verified')
 );
 create index users_by_name on users using gin (search_name gin_trgm_ops);
+create index users_by_interest on users using gin (interests);
 create index users_by_institution on users (institution_id, search_name, id);
 
 -- Apart from users, so that no query for a profile can select an address by mistake.
@@ -155,21 +161,66 @@ create index users_by_photo on users (photo_id) where photo_id is not null;
 -- Hidden is reversible and leaves the item visible to its author; removed is final.
 create type moderation as enum ('shown', 'hidden', 'removed');
 
+create table groups (
+  id uuid primary key,
+  institution_id text not null references institutions,
+  owner_id uuid references users on delete set null,
+  name text not null,
+  course_code text not null,
+  description text not null,
+  visibility text not null check (visibility in ('open', 'approval')),
+  search_name text collate "C" not null,
+  course_key text not null,
+  created_at timestamptz not null
+);
+create index groups_by_institution on groups (institution_id, search_name, id);
+create index groups_by_name on groups using gin (search_name gin_trgm_ops);
+create index groups_by_course on groups using gin (course_key gin_trgm_ops);
+
+-- A row outlives its membership, as "out", to remember a removal.
+create table memberships (
+  group_id uuid not null references groups on delete cascade,
+  user_id uuid not null references users on delete cascade,
+  status text not null check (status in ('requested', 'active', 'out')),
+  role text not null check (role = 'member' or (role = 'admin' and status = 'active')),
+  was_removed boolean not null default false,
+  since timestamptz not null,
+  primary key (group_id, user_id) include (status, role)
+);
+create index memberships_by_user on memberships (user_id, group_id) include (status);
+
+create table resources (
+  id uuid primary key,
+  group_id uuid not null references groups on delete cascade,
+  uploader_id uuid not null references users on delete cascade,
+  media_id uuid not null references media constraint one_resource_per_file unique,
+  title text not null,
+  moderation moderation not null default 'shown',
+  created_at timestamptz not null
+);
+create index resources_by_group on resources (group_id, created_at, id);
+create index resources_by_uploader on resources (uploader_id);
+
 create table posts (
   id uuid primary key,
   position bigint generated always as identity,
   author_id uuid not null references users on delete cascade,
   type text not null check (type in ('text', 'media', 'poll', 'quiz')),
   text text not null,
-  audience text not null check (audience in ('network', 'public')),
+  audience text not null check (audience in ('network', 'public', 'group')),
+  group_id uuid references groups on delete cascade check ((group_id is not null) = (audience = 'group')),
+  -- What a feed follows to reach this post: its group, or else its author.
+  source_id uuid not null generated always as (coalesce(group_id, author_id)) stored,
   like_count integer not null default 0,
   comment_count integer not null default 0,
   vote_count integer not null default 0,
   moderation moderation not null default 'shown',
   created_at timestamptz not null
 );
-create unique index posts_by_position on posts (position) include (author_id);
-create index posts_by_author on posts (author_id, position);
+create unique index posts_by_position on posts (position) include (source_id);
+create index posts_by_source on posts (source_id, position);
+create index posts_by_author on posts (author_id);
+create index posts_by_group on posts (group_id) where group_id is not null;
 
 create index public_posts_by_time on posts (created_at) where audience = 'public';
 
@@ -278,7 +329,8 @@ alter table trending_rankings alter positions set storage external;
 -- Every message rewrites its conversation's row, so pages keep room for the new version.
 create table conversations (
   id uuid primary key,
-  kind text not null check (kind in ('direct')),
+  kind text not null check (kind in ('direct', 'group')),
+  group_id uuid references groups on delete cascade unique check ((group_id is not null) = (kind = 'group')),
   low_id uuid references users on delete set null,
   high_id uuid references users on delete set null,
   rev integer not null default 0,
@@ -295,6 +347,7 @@ create table messages (
   rev integer not null,
   sender_id uuid references users on delete set null,
   client_id uuid not null,
+  media_id uuid references media,
   text text not null,
   moderation moderation not null default 'shown',
   sent_at timestamptz not null,
@@ -305,11 +358,78 @@ create table messages (
 -- A message starts with rev = seq, so only those changed since need a second index.
 create index messages_changed on messages (conversation_id, rev) where rev > seq;
 
+create index messages_by_media on messages (media_id) where media_id is not null;
+
 create table read_markers (
   user_id uuid not null references users on delete cascade,
   conversation_id uuid not null references conversations on delete cascade,
   read_seq integer not null,
   primary key (user_id, conversation_id)
+);
+
+create index read_markers_by_conversation on read_markers (conversation_id);
+
+create table dismissals (
+  user_id uuid not null references users on delete cascade,
+  candidate_id uuid not null references users on delete cascade,
+  primary key (user_id, candidate_id)
+);
+create index dismissals_by_candidate on dismissals (candidate_id);
+
+create table recommendations (
+  user_id uuid not null references users on delete cascade,
+  candidate_id uuid not null references users on delete cascade,
+  score double precision not null,
+  shared_tags text[] not null,
+  -- The profile that this was worked out for, so that an edit outdates it.
+  profile_key text not null,
+  computed_at timestamptz not null,
+  primary key (user_id, candidate_id)
+);
+create index recommendations_by_candidate on recommendations (candidate_id);
+
+create table notifications (
+  id uuid primary key,
+  user_id uuid not null references users on delete cascade,
+  kind text not null,
+  actor_id uuid not null references users on delete cascade,
+  comment_id uuid references comments on delete cascade,
+  group_id uuid references groups on delete cascade,
+  is_read boolean not null default false,
+  created_at timestamptz not null
+);
+create index notifications_by_user on notifications (user_id, created_at, id);
+create index notifications_unread on notifications (user_id) where not is_read;
+create index notifications_by_actor on notifications (actor_id, user_id);
+create index notifications_by_comment on notifications (comment_id) where comment_id is not null;
+create index notifications_by_group on notifications (group_id) where group_id is not null;
+
+create table push_settings (
+  user_id uuid primary key references users on delete cascade,
+  messages boolean not null,
+  connections boolean not null,
+  groups boolean not null,
+  comments boolean not null,
+  previews boolean not null
+);
+
+create table push_tokens (
+  sign_in_id uuid primary key references sign_ins on delete cascade,
+  token text not null unique
+);
+
+create table push_receipts (
+  ticket text primary key,
+  token text not null references push_tokens (token) on delete cascade on update cascade,
+  due_at timestamptz not null
+);
+create index push_receipts_by_token on push_receipts (token);
+
+-- A conversation with messages after pushed_seq that nobody has been told about.
+create table chat_pushes (
+  conversation_id uuid primary key references conversations on delete cascade,
+  pushed_seq integer not null,
+  due_at timestamptz not null
 );
 
 create table request_keys (

@@ -1,0 +1,42 @@
+import { sql, type Expression } from 'kysely';
+import type { Row } from '../platform/database/tables.ts';
+import { passesModeration } from './moderation.ts';
+import { AUTHOR_BYLINE, visibleUsers, type Byline, type Sight } from './users.ts';
+import type { UserRef } from './viewer.ts';
+
+type GroupRef = string | Expression<string | null>;
+
+export function groupsOf(user: UserRef) {
+  return sql<{
+    id: string;
+  }>`(select group_id as id from memberships where user_id = ${user} and status = 'active')`;
+}
+
+export function membersOf(group: GroupRef) {
+  return sql<{
+    id: string;
+  }>`(select user_id as id from memberships where group_id = ${group} and status = 'active')`;
+}
+
+export function isMember(user: UserRef, group: GroupRef) {
+  return sql<boolean>`exists (
+    select from memberships mine
+    where mine.group_id = ${group} and mine.user_id = ${user} and mine.status = 'active'
+  )`;
+}
+
+export function isAdmin(user: UserRef, group: GroupRef) {
+  return sql<boolean>`exists (
+    select from memberships mine
+    where mine.group_id = ${group} and mine.user_id = ${user} and mine.role = 'admin'
+  )`;
+}
+
+export function visibleResources(viewer: UserRef, sight?: Sight) {
+  return sql<Row<'resources'> & Byline>`(
+    select r.*, ${AUTHOR_BYLINE}
+    from resources r
+    join ${visibleUsers(viewer, sight)} author on author.id = r.uploader_id
+    where ${passesModeration('r', 'uploader_id', viewer)} and ${isMember(viewer, sql.ref('r.group_id'))}
+  )`;
+}

@@ -1,0 +1,2 @@
+export { discoverJobs } from './recommendations.ts';
+export { discoverHandlers } from './routes.ts';

@@ -1,0 +1,81 @@
+import { visibleUsers } from '../../access/users.ts';
+import { transact, type Context } from '../../platform/context.ts';
+import { notFound } from '../../platform/problem.ts';
+import { enterGroupChat } from '../chat/index.ts';
+import { notify } from '../notifications/index.ts';
+import {
+  announceChange,
+  findMembership,
+  lockAsAdmin,
+  lockGroup,
+  selectMemberships,
+} from './standing.ts';
+
+/** Asking again changes nothing, so a retry is safe. */
+export function joinGroup(context: Context, userId: string, groupId: string) {
+  return transact(context, async (tx): Promise<'active' | 'requested'> => {
+    const { visibility } = await lockGroup(tx, groupId);
+    const before = await findMembership(tx, groupId, userId);
+    const status = visibility === 'open' && !before?.was_removed ? 'active' : 'requested';
+    if (before?.status === 'active' || before?.status === status) return before.status;
+
+    const joining = { status, since: tx.clock.now() } as const;
+    await tx.db
+      .insertInto('memberships')
+      .values({ group_id: groupId, user_id: userId, role: 'member', ...joining })
+      .onConflict((conflict) => conflict.columns(['group_id', 'user_id']).doUpdateSet(joining))
+      .execute();
+    if (status === 'active') {
+      await enterGroupChat(tx, groupId, [userId]);
+    } else {
+      const admins = await selectMemberships(tx, groupId)
+        .select('user_id')
+        .where('role', '=', 'admin')
+        .execute();
+      const request = { kind: 'group_request', actor_id: userId, group_id: groupId } as const;
+      await notify(
+        tx,
+        admins.map(({ user_id }) => user_id),
+        request,
+      );
+    }
+    announceChange(tx, groupId, [userId]);
+    return status;
+  });
+}
+
+/** Accepts one student's request, or every request that the admin can see. Returns how many. */
+export function acceptRequests(
+  context: Context,
+  adminId: string,
+  groupId: string,
+  userId?: string,
+) {
+  return transact(context, async (tx) => {
+    await lockAsAdmin(tx, adminId, groupId);
+    const seen = tx.db
+      .selectFrom(visibleUsers(adminId, { asGroupAdmin: true }).as('person'))
+      .select('person.id');
+    const rows = await tx.db
+      .updateTable('memberships')
+      .set({ status: 'active', was_removed: false, since: tx.clock.now() })
+      .where('group_id', '=', groupId)
+      .where('status', '=', 'requested')
+      .where('user_id', 'in', userId ? seen.where('person.id', '=', userId) : seen)
+      .returning('user_id')
+      .execute();
+    if (
+      userId &&
+      rows.length === 0 &&
+      (await findMembership(tx, groupId, userId))?.status !== 'active'
+    ) {
+      throw notFound('request');
+    }
+
+    const userIds = rows.map(({ user_id }) => user_id);
+    await enterGroupChat(tx, groupId, userIds);
+    await notify(tx, userIds, { kind: 'group_approved', actor_id: adminId, group_id: groupId });
+    announceChange(tx, groupId, userIds);
+    return userIds.length;
+  });
+}

@@ -1,0 +1,15 @@
+import { pushChats, pushMessages } from './chat-push.ts';
+import { checkPushReceipts } from './delivery.ts';
+import { forgetOldNotifications } from './list.ts';
+import { pushNotifications } from './notify.ts';
+
+export { notify } from './notify.ts';
+export { notificationHandlers } from './routes.ts';
+
+export const notificationJobs = [
+  pushNotifications,
+  pushChats,
+  pushMessages,
+  checkPushReceipts,
+  forgetOldNotifications,
+];

@@ -1,0 +1,97 @@
+import {
+  describeNotification,
+  type Notification,
+  type NotificationKind,
+  type PushData,
+  type PushTopic,
+} from '@coursemate/contract';
+import { sql } from 'kysely';
+import { v7 as uuidv7 } from 'uuid';
+import type { Context } from '../../platform/context.ts';
+import { isAnyOf } from '../../platform/database/expressions.ts';
+import type { Job } from '../../platform/job-queue.ts';
+import { deliver, inBatches, PUSH_RETRIES, type Push } from './delivery.ts';
+import { presentNotification, selectNotifications } from './list.ts';
+import { PHONES } from './settings.ts';
+
+interface News {
+  kind: NotificationKind;
+  actor_id: string;
+  comment_id?: string;
+  group_id?: string;
+}
+
+const TOPICS: Record<NotificationKind, PushTopic> = {
+  connection_request: 'connections',
+  connection_accepted: 'connections',
+  group_request: 'groups',
+  group_approved: 'groups',
+  comment: 'comments',
+};
+
+function destinationOf({ postId, group, actor }: Notification): Omit<PushData, 'userId'> {
+  if (postId) return { opens: 'post', id: postId };
+  return group ? { opens: 'group', id: group.id } : { opens: 'profile', id: actor.id };
+}
+
+function pushOf(notification: Notification): Push {
+  const words = describeNotification(notification.kind, notification.group?.name);
+  return {
+    topic: TOPICS[notification.kind],
+    destination: destinationOf(notification),
+    title: notification.actor.displayName,
+    body: words.charAt(0).toUpperCase() + words.slice(1),
+    preview: notification.commentText,
+  };
+}
+
+export const pushNotifications: Job<{ ids: string[] }> = {
+  name: 'push-notifications',
+  retries: PUSH_RETRIES,
+  async run(context, { ids }) {
+    const phones = await context.db
+      .selectFrom('notifications')
+      .innerJoin(PHONES.as('phone'), 'phone.user_id', 'notifications.user_id')
+      .selectAll('phone')
+      .select('notifications.id')
+      .where(isAnyOf('notifications.id', ids))
+      .execute();
+    const pushes = [];
+    for (const phone of phones) {
+      const row = await selectNotifications(context, phone.user_id)
+        .where('note.id', '=', phone.id)
+        .executeTakeFirst();
+      if (row && !row.is_read) pushes.push({ phone, push: pushOf(presentNotification(row)) });
+    }
+    await deliver(context, pushes);
+  },
+};
+
+/** Tells students of something, in the transaction that caused it. Nobody is told of their own act. */
+export async function notify(tx: Context, userIds: string[], news: News): Promise<void> {
+  const { kind, actor_id, comment_id = null, group_id = null } = news;
+  const others = userIds.filter((userId) => userId !== actor_id);
+  if (others.length === 0) return;
+
+  // A request that is withdrawn and sent again is one piece of news, not two.
+  if (!comment_id) {
+    await tx.db
+      .deleteFrom('notifications')
+      .where(isAnyOf('user_id', others))
+      .where((where) => where.and({ kind, actor_id }))
+      .where('group_id', 'is not distinct from', group_id)
+      .execute();
+  }
+  const { rows } = await sql<{ id: string; has_phone: boolean }>`
+    insert into notifications as added (id, user_id, kind, actor_id, comment_id, group_id, created_at)
+    select unnest(${others.map(() => uuidv7())}::uuid[]), unnest(${others}::uuid[]), ${kind}, ${actor_id},
+      ${comment_id}, ${group_id}, ${tx.clock.now()}
+    returning id, exists (select from ${PHONES} phone where phone.user_id = added.user_id) as has_phone
+  `.execute(tx.db);
+
+  const toPush = rows.filter((row) => row.has_phone).map((row) => row.id);
+  for (const ids of inBatches(toPush)) await tx.jobs.enqueue(tx, pushNotifications, { ids });
+  tx.afterCommit(() =>
+    tx.bus.emit('deliver', { userIds: others, event: { type: 'notifications' } }),
+  );
+}

@@ -1,0 +1,2 @@
+export { addResource } from './commands.ts';
+export { resourceHandlers } from './routes.ts';

@@ -1,0 +1,61 @@
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer, statusOf, times } from '../../testing/index.ts';
+
+const server = await startTestServer({ RATE_LIMIT_SCALE: '100' });
+afterAll(() => server.stop());
+const other = ({ id }) => ({ params: { userId: id } });
+
+test("acceptance 10: a blocked student's posts leave the feed, and they leave the recommendations", async () => {
+  const [ada, friend, stranger] = await times(3, () => server.student());
+  await server.connect(ada, friend);
+  await friend.api.createPost({ body: { type: 'text', text: 'Hello', audience: 'public' } });
+  const seen = async () => [
+    (await ada.api.getNetworkFeed()).items.length,
+    (await ada.api.listRecommendations()).items.length,
+  ];
+  expect(await seen()).toEqual([1, 1]);
+  for (const student of [friend, stranger]) await ada.api.block(other(student));
+  expect(await seen()).toEqual([0, 0]);
+});
+
+test('a block ends the connection, stops requests both ways, and outdates both caches', async () => {
+  const [ada, emeka] = await times(2, () => server.student());
+  await server.connect(ada, emeka);
+  const socket = await emeka.socket();
+  await times(2, () => ada.api.block(other(emeka)));
+  await socket.next('me');
+  for (const [one, two] of [
+    [ada, emeka],
+    [emeka, ada],
+  ]) {
+    expect(await statusOf(one.api.requestConnection({ body: { userId: two.id } }))).toBe(404);
+    expect((await one.api.getMe()).visibilityRev).toBe(1);
+  }
+  expect([
+    (await ada.api.listBlocks()).items.length,
+    (await emeka.api.listBlocks()).items.length,
+  ]).toEqual([1, 0]);
+
+  await emeka.api.unblock(other(ada));
+  expect(await statusOf(emeka.api.getProfile({ params: { id: ada.id } }))).toBe(404);
+  await ada.api.unblock(other(emeka));
+  expect((await emeka.api.getProfile({ params: { id: ada.id } })).relation).toBe('none');
+});
+
+test('a block that races an acceptance leaves no connection', async () => {
+  for (let round = 0; round < 5; round++) {
+    const [ada, emeka] = await times(2, () => server.student());
+    await ada.api.requestConnection({ body: { userId: emeka.id } });
+    await Promise.allSettled([emeka.api.acceptConnection(other(ada)), ada.api.block(other(emeka))]);
+    await ada.api.unblock(other(emeka));
+    expect((await ada.api.listConnections()).items).toEqual([]);
+  }
+});
+
+test('nobody blocks themselves or someone who is not here', async () => {
+  const ada = await server.student();
+  expect([
+    await statusOf(ada.api.block(other(ada))),
+    await statusOf(ada.api.block(other(await server.applicant()))),
+  ]).toEqual([400, 404]);
+});

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { commitSends } from '../../features/chat/index.ts';
+import { acceptRequests, createGroup, joinGroup } from '../../features/groups/index.ts';
+import { receiveFile } from '../../features/media/index.ts';
+import { createPost } from '../../features/posts/index.ts';
+import { addResource } from '../../features/resources/index.ts';
+import type { Context } from '../../platform/context.ts';
+import type { Handle } from './cast.ts';
+
+const NOTES = Buffer.from(`Stacks and queues
+
+A stack is last in, first out: push adds to the top, and pop takes from it.
+A queue is first in, first out: enqueue adds to the back, and dequeue takes from the front.
+With a linked list, all four take constant time.
+`);
+
+const CHAT: [minutesAgo: number, from: Handle, text: string][] = [
+  [240, 'ada', 'My notes on stacks and queues are in Resources.'],
+  [75, 'emeka', 'Thank you! Is recursion in the test?'],
+  [70, 'osas', 'It was last year. Question 3, ten marks.'],
+];
+
+export async function formGroups(
+  at: (minutesAgo: number) => Context,
+  idOf: (handle: Handle) => string,
+) {
+  const founding = at(3000);
+  const groupId = await createGroup(founding, idOf('ada'), {
+    name: 'Data Structures study group',
+    courseCode: 'COS 201',
+    description: 'Saturdays at 10. Bring one question that beat you this week.',
+  });
+  for (const handle of ['emeka', 'osas'] as const) await joinGroup(founding, idOf(handle), groupId);
+  await acceptRequests(founding, idOf('ada'), groupId);
+  await joinGroup(at(20), idOf('terver'), groupId);
+  await createGroup(founding, idOf('ngozi'), {
+    name: 'GST past questions',
+    courseCode: 'GST 112',
+    description: 'Nigerian Peoples and Culture. Everyone is welcome.',
+    visibility: 'open',
+  });
+
+  const file = {
+    ownerId: idOf('ada'),
+    purpose: 'resource',
+    fileName: 'stacks-and-queues.txt',
+    bytes: NOTES.length,
+  } as const;
+  const { id: mediaId } = await receiveFile(at(245), file, Readable.from([NOTES]));
+  await addResource(at(245), idOf('ada'), groupId, { title: 'Stacks and queues', mediaId });
+  const text = 'This Saturday is linked lists. Try reversing one on paper before you come.';
+  await createPost(at(5), idOf('emeka'), { type: 'text', audience: 'group', groupId, text });
+
+  const chat = await founding.db
+    .selectFrom('conversations')
+    .select('id')
+    .where('group_id', '=', groupId)
+    .executeTakeFirstOrThrow();
+  for (const [minutesAgo, from, said] of CHAT) {
+    await commitSends(at(minutesAgo), [
+      { senderId: idOf(from), conversationId: chat.id, clientId: randomUUID(), text: said },
+    ]);
+  }
+}
