@@ -27,6 +27,9 @@ export type Routes = {
   Profile: { id: string };
   EditProfile: undefined;
   Connections: { tab?: ConnectionsTab } | undefined;
+  Group: { id: string };
+  CreateGroup: undefined;
+  EditGroup: { id: string };
   NewChat: undefined;
   Conversation: { id: string };
   Settings: undefined;

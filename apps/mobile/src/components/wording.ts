@@ -1,9 +1,10 @@
 import type { Audience, Level, Person } from '@coursemate/contract';
-import { Globe, UsersRound, type Glyph } from '../ui/glyphs';
+import { BookOpen, Globe, UsersRound, type Glyph } from '../ui/glyphs';
 
 export const AUDIENCES: Record<Audience, { label: string; who: string; glyph: Glyph }> = {
   network: { label: 'Network', who: 'Only your connections can see it.', glyph: UsersRound },
   public: { label: 'Public', who: 'Every verified student can see it.', glyph: Globe },
+  group: { label: 'Group', who: 'Only members of the group can see it.', glyph: BookOpen },
 };
 
 /** "200 level", "HND1", "Final year" */
