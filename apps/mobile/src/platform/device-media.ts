@@ -1,6 +1,7 @@
 import { MB } from '@coursemate/contract';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
+import { eraseDocuments, openDocument } from './media/documents';
 import type { DeviceMedia } from './platform';
 
 /** Android's cache is Glide's, which is fixed at 250 MB. Without this, iOS would have no limit. */
@@ -10,7 +11,9 @@ export function deviceMedia(address: string): DeviceMedia {
   if (Platform.OS === 'ios') Image.configureCache({ maxDiskSize: IOS_CACHE_BYTES });
   return {
     source: (path, pass) => ({ uri: address + path, headers: { Authorization: `Bearer ${pass}` } }),
+    open: openDocument,
     async clearCache() {
+      eraseDocuments();
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   };

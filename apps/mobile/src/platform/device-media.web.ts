@@ -2,5 +2,14 @@ import type { DeviceMedia } from './platform';
 
 /** The pass travels as a cookie, and the browser's cache serves a file only to the same cookie. */
 export function deviceMedia(address: string): DeviceMedia {
-  return { source: (path) => ({ uri: address + path }), clearCache: () => Promise.resolve() };
+  return {
+    source: (path) => ({ uri: address + path }),
+    async open({ uri }, { name }) {
+      // A page is never told that a download failed, so one byte is asked for first.
+      const { ok } = await fetch(uri, { headers: { range: 'bytes=0-0' }, cache: 'no-store' });
+      if (!ok) throw new Error(`The server refused ${uri}.`);
+      Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+    },
+    clearCache: () => Promise.resolve(),
+  };
 }

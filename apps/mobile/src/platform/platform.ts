@@ -21,6 +21,8 @@ export interface MediaSource {
 export interface DeviceMedia {
   /** How this device asks for a file on the API. */
   source(path: string, pass: string): MediaSource;
+  /** Downloads a file for another app to open. */
+  open(source: MediaSource, document: { id: string; name: string; bytes: number }): Promise<void>;
   clearCache(): Promise<void>;
 }
 

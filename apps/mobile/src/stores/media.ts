@@ -1,3 +1,5 @@
+import type { MediaItem } from '@coursemate/contract';
+import { ApiError } from '@coursemate/contract/client';
 import { observable, runInAction } from 'mobx';
 import type { MediaSource } from '../platform/platform';
 import { fromJson } from './shared/json';
@@ -6,6 +8,8 @@ import type { Scope } from './shared/scope';
 import { SyncTask } from './shared/sync-task';
 
 export const MEDIA_PASS_KEY = 'mediaPass';
+
+const NOT_DOWNLOADED = 'That file did not download. Check your connection and try again.';
 
 interface StoredPass {
   userId: string;
@@ -56,6 +60,27 @@ export class Media {
   async recover(): Promise<void> {
     if (this.renewals > 0 || this.fetchPass.running || !this.scope.network.online) return;
     await this.fetchPass.run();
+  }
+
+  /** Downloads a file and hands it to the device. `name` is for a photo, which has none. */
+  async open(file: MediaItem, name = 'Photo'): Promise<void> {
+    const document = { id: file.id, name: file.fileName ?? name, bytes: file.sizeBytes };
+    const attempt = async () => {
+      const source = this.sourceOf(file.url);
+      if (!source) throw new Error('There is no media pass.');
+      await this.scope.platform.media.open(source, document);
+    };
+    await this.prepare();
+    await attempt()
+      .catch(async (error: unknown) => {
+        const { renewals } = this;
+        await this.recover();
+        if (this.renewals === renewals) throw error;
+        await attempt();
+      })
+      .catch(() => {
+        throw new ApiError(400, { code: 'not_downloaded', message: NOT_DOWNLOADED });
+      });
   }
 
   /** Whether a file was tapped or has already been shown, so Data saver need not hold it back. */

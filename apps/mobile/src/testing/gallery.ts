@@ -17,6 +17,11 @@ export class Gallery {
     this.chosen.push({ uri, kind, seconds });
   }
 
+  chooseDocument(bytes: Uint8Array, name: string): void {
+    this.choose(bytes, 'document');
+    this.chosen.at(-1)!.name = name;
+  }
+
   readonly picker: MediaPicker = {
     pick: async () => this.chosen.splice(0),
     recover: async () => this.chosen.splice(0),

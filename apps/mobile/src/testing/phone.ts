@@ -33,6 +33,7 @@ export class Phone {
   timing = QUICK;
   /** Stands for the image cache. */
   readonly images = new Set<string>();
+  readonly downloads = new Map<string, Uint8Array>();
   readonly gallery = new Gallery();
   readonly wire = new Wire();
   readonly database = new DatabaseSync(':memory:');
@@ -118,6 +119,11 @@ export class Phone {
       },
       media: {
         source: (path, pass) => ({ uri: url + path, headers: { Authorization: `Bearer ${pass}` } }),
+        open: async ({ uri, headers }, { name }) => {
+          const reply = await fetch(uri, { headers });
+          if (!reply.ok) throw new Error(`The server refused ${uri}.`);
+          this.downloads.set(name, await reply.bytes());
+        },
         clearCache: async () => this.images.clear(),
       },
       uuid: () => crypto.randomUUID(),

@@ -5,9 +5,11 @@ export interface PickedFile {
   kind: MediaKind;
   /** Of a video, where the device can tell. */
   seconds?: number;
+  /** Of a document. */
+  name?: string;
 }
 
-export type Source = 'gallery' | 'camera' | 'videoCamera';
+export type Source = 'gallery' | 'camera' | 'videoCamera' | 'documents';
 
 export interface PickRequest {
   source: Source;

@@ -1,4 +1,5 @@
 import { MEDIA } from '@coursemate/contract';
+import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { DURATION_PER_SECOND } from './duration-unit';
 import type { MediaPicker, PickedFile, PickRequest } from './media-picker';
@@ -37,8 +38,15 @@ async function prepare(assets: ImagePicker.ImagePickerAsset[] | null): Promise<P
   return files;
 }
 
+/** Whatever is chosen goes as it is, since the server tells its kind from its bytes. */
+async function pickDocuments({ most }: PickRequest): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ multiple: most > 1, base64: false });
+  return (assets ?? []).map(({ uri, name }) => ({ uri, name, kind: 'document' }));
+}
+
 export const picker: MediaPicker = {
   async pick(request) {
+    if (request.source === 'documents') return pickDocuments(request);
     const { granted } = await (request.source === 'gallery'
       ? ImagePicker.requestMediaLibraryPermissionsAsync()
       : ImagePicker.requestCameraPermissionsAsync());

@@ -19,6 +19,7 @@ interface Job extends Position {
   key: string;
   bytes: number;
   purpose: MediaPurpose;
+  name?: string;
   signal: AbortSignal;
   /** Resolves once the position would survive a restart. */
   onPosition(position: Position): Promise<void>;
@@ -38,8 +39,11 @@ function fileIsGone(): never {
   throw new ApiError(400, { code: 'file_gone', message });
 }
 
-async function begin({ api }: Scope, { purpose, bytes }: Job): Promise<string> {
-  const headers = { ...TUS_HEADERS, 'upload-length': bytes };
+const base64 = (text: string) => btoa(String.fromCharCode(...new TextEncoder().encode(text)));
+
+async function begin({ api }: Scope, { purpose, bytes, name }: Job): Promise<string> {
+  const named = name ? { 'upload-metadata': `filename ${base64(name)}` } : {};
+  const headers = { ...TUS_HEADERS, 'upload-length': bytes, ...named };
   // Never aborted: only its reply can tell a cancellation what to remove.
   const started = await api.startUpload({ query: { purpose }, transfer: { headers } });
   return String(started.headers['location']).replace(/.*\//, '');

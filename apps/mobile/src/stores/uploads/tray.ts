@@ -120,7 +120,7 @@ export class Tray {
   }
 
   /** Returns why the file was left out, before it has cost any data. */
-  private async add({ uri, kind, seconds }: PickedFile): Promise<string | undefined> {
+  private async add({ uri, kind, seconds, name }: PickedFile): Promise<string | undefined> {
     const { platform, signal } = this.scope;
     const { purpose, whenFull } = this.rules;
     if (whenFull && (kind === 'video' ? !this.takesVideo : this.room === 0)) return whenFull;
@@ -138,7 +138,8 @@ export class Tray {
     await platform.files.keep(key, uri);
     runInAction(() => {
       if (!whenFull) this.clear();
-      this.items = [...this.items, this.adopt({ key, purpose, kind, bytes, seconds, ...AT_START })];
+      const record = { key, purpose, kind, bytes, seconds, name, ...AT_START };
+      this.items = [...this.items, this.adopt(record)];
       this.save();
     });
     return undefined;

@@ -25,6 +25,7 @@ export interface UploadRecord extends Position {
   kind: MediaKind;
   bytes: number;
   seconds?: number;
+  name?: string;
   alt?: string;
   media?: MediaItem;
   /** Why it stopped, in words for the student. */

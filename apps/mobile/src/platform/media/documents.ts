@@ -1,0 +1,21 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { DeviceMedia } from '../platform';
+
+const downloads = () => new Directory(Paths.cache, 'downloads');
+
+/** Fetches a file once, then hands it to the share sheet, which can open it or save it. */
+export const openDocument: DeviceMedia['open'] = async ({ uri, headers }, document) => {
+  const folder = new Directory(downloads(), document.id);
+  folder.create({ idempotent: true, intermediates: true });
+  const file = new File(folder, document.name);
+  // Android leaves part of a file behind when the link drops.
+  if (!file.exists || file.size !== document.bytes) {
+    await File.downloadFileAsync(uri, file, { headers, idempotent: true });
+  }
+  await shareAsync(file.uri, { dialogTitle: document.name });
+};
+
+export function eraseDocuments(): void {
+  if (downloads().exists) downloads().delete();
+}
