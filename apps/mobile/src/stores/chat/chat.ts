@@ -101,6 +101,13 @@ export class Chat {
     if (conversation) void this.fetchOne(conversation.id);
   }
 
+  /** For when a block changes what I may see. Drafts and the outbox stay. */
+  forgetCached(): void {
+    for (const id of [...this.byId.keys()]) this.drop(id);
+    this.listed = false;
+    void this.refresh();
+  }
+
   async restore(): Promise<void> {
     await this.outbox.restore();
     const saved = await this.scope.storage.list<Saved>('conversations');
@@ -219,10 +226,14 @@ export class Chat {
   }
 
   private forget(id: string): void {
-    this.disposers.get(id)?.();
-    this.byId.delete(id);
+    this.drop(id);
     this.drafts.message(id).clear();
     for (const { clientId } of this.outbox.for(id)) this.outbox.remove(clientId);
+  }
+
+  private drop(id: string): void {
+    this.disposers.get(id)?.();
+    this.byId.delete(id);
     this.scope.storage.save('conversations', id, undefined);
     this.scope.storage.save('history', id, undefined);
   }
