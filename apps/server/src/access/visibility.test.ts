@@ -182,7 +182,7 @@ const moderations = [
   ['messages', 'sender_id', MESSAGES],
 ].flatMap(([table, column, hidden]) =>
   ['hidden', 'removed'].map((moderation) => ({
-    cause: `${table} being ${moderation}`,
+    cause: [table, 'being', moderation].flat().join(' '),
     apply: ({ author }) =>
       db.updateTable(table).set({ moderation }).where(column, '=', author.id).execute(),
     hidden,

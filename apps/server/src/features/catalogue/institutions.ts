@@ -49,7 +49,7 @@ export async function findInstitution({ db }: Context, id: string) {
   return row && presentInstitution(row);
 }
 
-/** Every word typed must begin a word of a name, the state or a domain. Whole names come first. */
+/** Every word typed must begin a word of a name, the state or a domain. Whole names lead, then short ones. */
 export async function searchInstitutions({ db }: Context, text: string, cursor?: string) {
   const phrase = foldForSearch(text);
   const wordStarts = phrase.split(' ').map((word) => `% ${word}%`);
@@ -59,11 +59,8 @@ export async function searchInstitutions({ db }: Context, text: string, cursor?:
     .selectAll()
     .where(sql<boolean>`search_text like all (${wordStarts}::text[])`)
     .orderBy(sql`${phrase} = any (search_names)`, 'desc')
-    .orderBy(
-      sql`exists (select from unnest(search_names) n where starts_with(n, ${phrase}))`,
-      'desc',
-    )
     .orderBy(sql`array_position(array['university', 'polytechnic', 'college'], type)`)
+    .orderBy(phrase ? sql`length(name)` : sql`name`)
     .orderBy('id')
     .offset(offset)
     .limit(pages.limit)
