@@ -40,7 +40,7 @@ export class Phone {
     return this.role('article').filter({ hasText: text });
   }
 
-  tab(name: 'Feed' | 'Create' | 'Chats' | 'Profile') {
+  tab(name: 'Feed' | 'Groups' | 'Create' | 'Chats' | 'Profile') {
     return this.role('navigation').getByRole('button', { name });
   }
 

@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-export type TabRoutes = { Feed: undefined; Chats: undefined; Me: undefined };
+export type TabRoutes = { Feed: undefined; Groups: undefined; Chats: undefined; Me: undefined };
 
 export type ConnectionsTab = 'connections' | 'received' | 'sent';
 
@@ -19,7 +19,7 @@ export type Routes = {
   Pending: undefined;
   SchoolEmail: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  CreatePost: undefined;
+  CreatePost: { groupId: string } | undefined;
   Post: { id: string };
   Photos: { id: string; number: number };
   Quiz: { id: string };
@@ -30,6 +30,7 @@ export type Routes = {
   Group: { id: string };
   CreateGroup: undefined;
   EditGroup: { id: string };
+  GroupRequests: { id: string };
   NewChat: undefined;
   Conversation: { id: string };
   Settings: undefined;

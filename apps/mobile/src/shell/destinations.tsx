@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccount } from '../components/app-context';
 import { useNavigator, type TabRoutes } from '../components/routes';
 import { CountBadge } from '../ui/badge';
-import { House, MessageCircle, SquarePlus, UserRound, type Glyph } from '../ui/glyphs';
+import { BookOpen, House, MessageCircle, SquarePlus, UserRound, type Glyph } from '../ui/glyphs';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { themed } from '../ui/theme';
@@ -24,7 +24,7 @@ export const Destinations = observer(function Destinations({
   rail,
 }: DestinationsProps) {
   const styles = useStyles();
-  const { chat, people } = useAccount();
+  const { chat, groups, people } = useAccount();
   const navigation = useNavigator();
   const tab = (name: keyof TabRoutes) => ({
     rail,
@@ -39,6 +39,13 @@ export const Destinations = observer(function Destinations({
       style={rail ? styles.rail : styles.bar}
     >
       <Destination label="Feed" glyph={House} {...tab('Feed')} />
+      <Destination
+        label="Groups"
+        glyph={BookOpen}
+        count={groups.requestCount}
+        counting="waiting"
+        {...tab('Groups')}
+      />
       <Destination
         label="Create"
         glyph={SquarePlus}

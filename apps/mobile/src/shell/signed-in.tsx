@@ -3,6 +3,10 @@ import { TermsScreen } from '../features/auth/terms-screen';
 import { ConversationScreen } from '../features/chat/conversation-screen';
 import { NewChatScreen } from '../features/chat/new-chat-screen';
 import { CreatePostScreen } from '../features/compose/create-post-screen';
+import { CreateGroupScreen } from '../features/groups/create-group-screen';
+import { EditGroupScreen } from '../features/groups/edit-group-screen';
+import { GroupScreen } from '../features/groups/group-screen';
+import { GroupRequestsScreen } from '../features/groups/requests-screen';
 import { PhotosScreen } from '../features/post/photos-screen';
 import { PostScreen } from '../features/post/post-screen';
 import { QuizScreen } from '../features/post/quiz-screen';
@@ -72,6 +76,10 @@ function Verified({ link }: { link: IncomingLink }) {
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Connections" component={ConnectionsScreen} />
+        <Stack.Screen name="Group" component={GroupScreen} />
+        <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
+        <Stack.Screen name="EditGroup" component={EditGroupScreen} />
+        <Stack.Screen name="GroupRequests" component={GroupRequestsScreen} />
         <Stack.Screen name="NewChat" component={NewChatScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

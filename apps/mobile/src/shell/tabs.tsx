@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useNavigator, type TabRoutes } from '../components/routes';
 import { ChatsScreen } from '../features/chat/chats-screen';
 import { FeedScreen } from '../features/feed/feed-screen';
+import { GroupsScreen } from '../features/groups/groups-screen';
 import { MyProfileScreen } from '../features/profile/profile-screen';
 import { themed, useIsWide } from '../ui/theme';
 import { Destinations } from './destinations';
@@ -19,6 +20,7 @@ export function Tabs() {
   return (
     <Tab.Navigator screenOptions={BARE} tabBar={bottomBar}>
       <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
       <Tab.Screen name="Chats" component={ChatsScreen} />
       <Tab.Screen name="Me" component={MyProfileScreen} />
     </Tab.Navigator>

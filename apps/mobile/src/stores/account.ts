@@ -8,6 +8,7 @@ import { Catalogue } from './catalogue';
 import { Chat } from './chat/chat';
 import { Composer } from './compose/composer';
 import { Drafts } from './drafts';
+import { Groups } from './groups/groups';
 import { Link } from './link';
 import { Media } from './media';
 import type { Network } from './network';
@@ -41,6 +42,7 @@ export class Account {
   readonly chat: Chat;
   readonly composer: Composer;
   readonly drafts: Drafts;
+  readonly groups: Groups;
   readonly media: Media;
   readonly people: People;
   readonly photo: ProfilePhoto;
@@ -78,6 +80,7 @@ export class Account {
     this.media = new Media(scope);
     this.people = new People(scope, (person) => this.connectionChanged(person));
     this.posts = new Posts(scope, this.people, this.drafts);
+    this.groups = new Groups(scope, this);
     this.composer = new Composer(scope, this.drafts, this.posts);
     this.photo = new ProfilePhoto(scope, this.drafts, (photoId) => this.updateProfile({ photoId }));
     this.chat = new Chat(scope, this.link, this.people, this.drafts);
@@ -88,7 +91,8 @@ export class Account {
 
   /** Whether signing out would lose a message or a draft. */
   get hasUnsent(): boolean {
-    return this.chat.unsentCount > 0 || this.drafts.hasWriting || this.composer.hasContent;
+    const { chat, drafts, composer, groups } = this;
+    return chat.unsentCount > 0 || drafts.hasWriting || composer.hasContent || groups.hasUnsent;
   }
 
   async updateProfile(body: ProfileChanges): Promise<void> {
@@ -105,7 +109,7 @@ export class Account {
 
   /** Reads what the first screen needs from storage, then starts to keep it up to date. */
   async open(): Promise<void> {
-    await Promise.all([this.drafts.restore(), this.chat.restore(), this.media.restore()]);
+    await Promise.all([this.drafts.restore().then(() => this.chat.restore()), this.media.restore()]);
     this.composer.tray.open();
     this.photo.open();
     const { network, signal } = this.scope;
@@ -150,6 +154,7 @@ export class Account {
   private receive(event: ServerEvent): void {
     this.chat.receive(event);
     this.people.receive(event);
+    this.groups.receive(event);
   }
 
   private connectionChanged(person: PersonModel): void {

@@ -13,6 +13,7 @@ export type { ConversationModel } from './chat/conversation';
 export type { MessageRow } from './chat/message-row';
 export type { CommentRow, Comments } from './comments';
 export type { Draft } from './drafts';
+export type { GroupModel } from './groups/group';
 export type { KnownPerson } from './people';
 export type { PersonModel } from './person';
 export type { PostModel } from './post';

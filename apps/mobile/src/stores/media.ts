@@ -63,7 +63,7 @@ export class Media {
   }
 
   /** Downloads a file and hands it to the device. `name` is for a photo, which has none. */
-  async open(file: MediaItem, name = 'Photo'): Promise<void> {
+  async open(file: MediaItem, name = 'Photo.jpg'): Promise<void> {
     const document = { id: file.id, name: file.fileName ?? name, bytes: file.sizeBytes };
     const attempt = async () => {
       const source = this.sourceOf(file.url);

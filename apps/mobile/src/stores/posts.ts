@@ -4,7 +4,7 @@ import { Comments } from './comments';
 import type { Drafts } from './drafts';
 import type { People } from './people';
 import { PostModel } from './post';
-import { isGone } from './shared/failures';
+import { inBackground, isGone } from './shared/failures';
 import { Lookup } from './shared/lookup';
 import { FROM_CACHE, now, type Moment } from './shared/moment';
 import { PagedList, type List } from './shared/paged-list';
@@ -22,6 +22,7 @@ export class Posts {
   private readonly comments = new Map<string, Comments>();
   private readonly byId = new Map<string, PostModel>();
   private readonly byAuthor = new Map<string, List<PostModel>>();
+  private readonly byGroup = new Map<string, List<PostModel>>();
   private readonly scope: Scope;
   private readonly people: People;
   private readonly drafts: Drafts;
@@ -45,6 +46,24 @@ export class Posts {
       );
     this.byAuthor.set(id, list);
     return list;
+  }
+
+  inGroup(id: string): List<PostModel> {
+    const list =
+      this.byGroup.get(id) ??
+      this.listOf(`group/${id}/posts`, (cursor) =>
+        this.scope.api.listGroupPosts({ params: { id }, query: { cursor } }),
+      );
+    this.byGroup.set(id, list);
+    return list;
+  }
+
+  /** I am no longer in this group, so its posts leave every list and the cache. */
+  forgetGroup(id: string): void {
+    const asOf = now();
+    for (const post of this.byId.values()) if (post.data.group?.id === id) post.markGone(asOf);
+    this.inGroup(id).forget();
+    inBackground(this.eraseOpenedIn(id));
   }
 
   /** One post, for its own screen to keep. Once opened, it can be read offline. */
@@ -83,7 +102,8 @@ export class Posts {
     await this.scope.storage.settled();
     const created = await this.scope.api.createPost({ body, requestKey: attempt.requestKey });
     const post = this.adopt(created, now());
-    for (const list of [this.feed, this.by(this.scope.userId)]) list.prepend(post);
+    const home = body.groupId ? this.inGroup(body.groupId) : this.by(this.scope.userId);
+    for (const list of [this.feed, home]) list.prepend(post);
     postAttempt.clear();
     draft.clear();
     return post;
@@ -101,6 +121,14 @@ export class Posts {
     this.byId.set(post.id, post);
     post.update(data, asOf);
     return post;
+  }
+
+  private async eraseOpenedIn(groupId: string): Promise<void> {
+    const { storage } = this.scope;
+    for (const [key, post] of await storage.list<Post>('cache')) {
+      if (!key.startsWith('post/') || post.group?.id !== groupId) continue;
+      for (const each of [key, `comments/${post.id}`]) storage.save('cache', each, undefined);
+    }
   }
 
   /** From now on the cache follows this post. */

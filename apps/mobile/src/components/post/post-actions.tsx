@@ -57,7 +57,7 @@ export const PostActions = observer(function PostActions({ post, onComments }: P
       ) : (
         <View style={styles.action}>{comments}</View>
       )}
-      {post.isMine && (
+      {(post.isMine || post.data.group?.isAdmin) && (
         <View style={styles.end}>
           <DeleteButton
             noun="post"

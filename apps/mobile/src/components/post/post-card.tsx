@@ -17,6 +17,7 @@ import { useNavigator } from '../routes';
 import { tickingNow } from '../ticking-now';
 import { age, exactTime } from '../time';
 import { AUDIENCES } from '../wording';
+import { GroupLink } from './group-link';
 import { PollChoices } from './poll-choices';
 import { PostActions } from './post-actions';
 import { QuizCover } from './quiz-cover';
@@ -25,13 +26,15 @@ interface PostCardProps {
   post: PostModel;
   /** On the post's own screen: nothing folded, and the exact time. */
   whole?: boolean;
+  /** In its group's own list, where the group goes without saying. */
+  inGroup?: boolean;
 }
 
-export const PostCard = observer(function PostCard({ post, whole }: PostCardProps) {
+export const PostCard = observer(function PostCard({ post, whole, inGroup }: PostCardProps) {
   const styles = useStyles();
   const navigation = useNavigator();
   const { id } = post;
-  const { text, createdAt, media, poll, quiz } = post.data;
+  const { text, createdAt, media, poll, quiz, group } = post.data;
   const [first] = media;
   // A newer server may know audiences that this version does not.
   const audience = AUDIENCES[post.data.audience] ?? AUDIENCES.network;
@@ -54,6 +57,7 @@ export const PostCard = observer(function PostCard({ post, whole }: PostCardProp
 
   return (
     <View role="article" style={styles.card}>
+      {group && !inGroup && <GroupLink group={group} />}
       <Touchable
         role="link"
         onPress={() => navigation.navigate('Profile', { id: post.author.id })}

@@ -6,6 +6,7 @@ import { Chip } from '../../ui/chip';
 import { ChoiceGroup } from '../../ui/choice-group';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { GroupChoice } from './group-choice';
 
 export const AudienceChoice = observer(function AudienceChoice() {
   const { composer } = useAccount();
@@ -24,6 +25,7 @@ export const AudienceChoice = observer(function AudienceChoice() {
           />
         ))}
       </ChoiceGroup>
+      {audience === 'group' && <GroupChoice />}
       <Text variant="detail" color="textMuted">
         {AUDIENCES[audience].who}
       </Text>

@@ -27,6 +27,7 @@ const KINDS = [
 const FORMS = { text: TextForm, poll: PollForm, quiz: QuizForm };
 
 export const CreatePostScreen = observer(function CreatePostScreen({
+  route,
   navigation,
 }: ScreenProps<'CreatePost'>) {
   const { online, flags } = useApp();
@@ -43,10 +44,23 @@ export const CreatePostScreen = observer(function CreatePostScreen({
     if (!isOffered) composer.edit({ kind: 'text' });
   }, [isOffered, composer]);
 
+  const groupId = route.params?.groupId;
+  useEffect(() => {
+    if (groupId === undefined) return undefined;
+    composer.edit({ audience: 'group', groupId });
+    // Otherwise the next post, begun elsewhere, would be meant for this group.
+    return () => {
+      if (!composer.hasContent) composer.discard();
+    };
+  }, [groupId, composer]);
+
   async function post() {
+    const { draft } = composer;
     if (!(await composer.post())) return;
     toast('Posted.');
-    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Feed' });
+    if (!navigation.isFocused()) return;
+    if (draft.audience === 'group' && draft.groupId === groupId) navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Feed' });
   }
 
   function close() {

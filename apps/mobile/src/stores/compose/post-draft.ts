@@ -14,6 +14,7 @@ export interface PostDraft {
   kind: PostKind;
   text: string;
   audience: Audience;
+  groupId?: string;
   poll: NewPoll;
   questions: NewQuestion[];
 }
@@ -66,8 +67,9 @@ export function hasWords({ text, poll, questions }: PostDraft, kind: PostKind): 
 /** Only the chosen kind is sent. */
 export function toNewPost(draft: PostDraft, mediaIds: string[], altTexts: string[]): NewPost {
   const { kind, text, audience, poll, questions } = draft;
-  if (kind === 'poll') return { type: 'poll', text, audience, poll };
-  if (kind === 'quiz') return { type: 'quiz', text, audience, quiz: { questions } };
-  if (mediaIds.length === 0) return { type: 'text', text, audience };
-  return { type: 'media', text, audience, mediaIds, altTexts };
+  const base = { text, audience, groupId: audience === 'group' ? draft.groupId : undefined };
+  if (kind === 'poll') return { type: 'poll', ...base, poll };
+  if (kind === 'quiz') return { type: 'quiz', ...base, quiz: { questions } };
+  if (mediaIds.length === 0) return { type: 'text', ...base };
+  return { type: 'media', ...base, mediaIds, altTexts };
 }

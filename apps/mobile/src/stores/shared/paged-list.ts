@@ -127,6 +127,16 @@ export class PagedList<Item extends { id: string }, Data = Item> {
     if (this.wanted && this.pages <= 1) void this.firstPage.run();
   }
 
+  /** The student may no longer see this list. Drops it, its cache and any page on its way. */
+  forget(): void {
+    this.loaded = undefined;
+    this.added = [];
+    this.cursor = null;
+    this.loadingMore = false;
+    this.outdatedAt = this.firstPageAsOf = now();
+    if (this.source.cache) this.scope.storage.save('cache', this.source.cache.key, undefined);
+  }
+
   private async restart(): Promise<void> {
     this.restarts += 1;
     await this.firstPage.run();
@@ -158,6 +168,7 @@ export class PagedList<Item extends { id: string }, Data = Item> {
   }
 
   private showFirst(page: Page<Data>, asOf: Moment): void {
+    if (asOf < this.firstPageAsOf) return;
     this.added = this.added.filter(({ at }) => at > asOf);
     this.firstPageAsOf = asOf;
     this.fetchedAt = Date.now();

@@ -1,0 +1,47 @@
+import { space } from '@coursemate/design';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
+import { LinkedText } from '../../components/linked-text';
+import { useNavigator } from '../../components/routes';
+import { counted } from '../../components/wording';
+import { Notice } from '../../ui/notice';
+import { Inline, Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { GroupCover } from './group-cover';
+import { Membership, type MembershipProps } from './membership';
+
+export const GroupHeader = observer(function GroupHeader(props: MembershipProps) {
+  const navigation = useNavigator();
+  const { id, requestCount } = props.group;
+  const { name, school, memberCount, visibility, description } = props.details;
+  const review = () => navigation.navigate('GroupRequests', { id });
+
+  return (
+    <Stack gap="md" style={styles.header}>
+      <Inline gap="md">
+        <GroupCover group={props.details} />
+        <Stack grow gap="xxs">
+          <Text variant="heading" role="heading">
+            {name}
+          </Text>
+          <Text variant="detail" color="textMuted">
+            {[
+              school,
+              counted(memberCount, 'member'),
+              visibility === 'open' ? 'Open' : 'By approval',
+            ].join(' · ')}
+          </Text>
+        </Stack>
+      </Inline>
+      {description ? <LinkedText text={description} /> : null}
+      <Membership {...props} />
+      {requestCount > 0 && (
+        <Notice action={{ label: 'Review', onPress: review }}>
+          {`${counted(requestCount, 'student')} waiting to join`}
+        </Notice>
+      )}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({ header: { padding: space.lg } });

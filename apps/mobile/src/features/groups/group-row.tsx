@@ -1,0 +1,70 @@
+import type { Group } from '@coursemate/contract';
+import { size, space } from '@coursemate/design';
+import { observer } from 'mobx-react-lite';
+import { useNavigator } from '../../components/routes';
+import { counted } from '../../components/wording';
+import type { GroupModel } from '../../stores/app';
+import { CountBadge, Tag } from '../../ui/badge';
+import { Inline, Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { themed } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { GroupCover } from './group-cover';
+
+const MARKS: Partial<Record<Group['standing'], string>> = {
+  requested: 'Requested',
+  member: 'Joined',
+  admin: 'Admin',
+};
+
+interface GroupRowProps {
+  group: GroupModel;
+  /** Among my own groups, where having joined goes without saying. */
+  isMine: boolean;
+}
+
+export const GroupRow = observer(function GroupRow({ group, isMine }: GroupRowProps) {
+  const styles = useStyles();
+  const navigation = useNavigator();
+  const { id, standing, requestCount } = group;
+  const details = group.details.value;
+  if (!details) return null;
+  const mark = isMine && standing === 'member' ? undefined : MARKS[standing];
+
+  return (
+    <Touchable role="link" onPress={() => navigation.push('Group', { id })} style={styles.row}>
+      <GroupCover group={details} />
+      <Stack grow gap="xxs">
+        <Inline gap="xs">
+          <Text variant="label" numberOfLines={2}>
+            {details.name}
+          </Text>
+          {mark && <Tag small label={mark} />}
+        </Inline>
+        <Text variant="detail" color="textMuted" numberOfLines={1}>
+          {`${details.courseCode} · ${counted(details.memberCount, 'member')} · ${details.school}`}
+        </Text>
+        {requestCount > 0 && (
+          <Inline gap="xs">
+            <CountBadge count={requestCount} />
+            <Text variant="detail" color="attentionText">
+              waiting to join
+            </Text>
+          </Inline>
+        )}
+      </Stack>
+    </Touchable>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: size.stroke.rule,
+    borderColor: colors.line,
+  },
+}));

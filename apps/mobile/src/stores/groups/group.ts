@@ -1,0 +1,113 @@
+import type { Group, GroupFields } from '@coursemate/contract';
+import type { Drafts } from '../drafts';
+import type { People } from '../people';
+import type { PostModel } from '../post';
+import type { Posts } from '../posts';
+import { FROM_CACHE, type Moment } from '../shared/moment';
+import type { List } from '../shared/paged-list';
+import { Resource } from '../shared/resource';
+import type { Scope } from '../shared/scope';
+import { GroupFiles } from './files';
+import { Roster } from './roster';
+
+export interface Neighbours {
+  people: People;
+  posts: Posts;
+  drafts: Drafts;
+}
+
+const isInside = (group: Group | undefined) =>
+  group?.standing === 'member' || group?.standing === 'admin';
+
+/** The one object for a group, whichever lists it is in. */
+export class GroupModel {
+  readonly id: string;
+  readonly details: Resource<Group>;
+  readonly posts: List<PostModel>;
+  readonly files: GroupFiles;
+  readonly roster: Roster;
+  private last: Group | undefined;
+  private readonly scope: Scope;
+  private readonly allPosts: Posts;
+  private readonly onStanding: () => void;
+
+  constructor(scope: Scope, neighbours: Neighbours, id: string, onStanding: () => void) {
+    this.scope = scope;
+    this.id = id;
+    this.allPosts = neighbours.posts;
+    this.onStanding = onStanding;
+    this.details = new Resource(scope, {
+      cacheKey: `group/${id}`,
+      fetch: () => scope.api.getGroup({ params: { id } }),
+      onValue: (group, asOf) => this.follow(group, asOf),
+      onGone: () => this.follow(undefined),
+    });
+    this.posts = neighbours.posts.inGroup(id);
+    this.files = new GroupFiles(scope, neighbours.drafts, id);
+    this.roster = new Roster(scope, neighbours.people, id, () => this.details.load());
+  }
+
+  get standing(): Group['standing'] {
+    return this.details.value?.standing ?? 'none';
+  }
+
+  get isMember(): boolean {
+    return isInside(this.details.value);
+  }
+
+  get isAdmin(): boolean {
+    return this.standing === 'admin';
+  }
+
+  get requestCount(): number {
+    return this.details.value?.requestCount ?? 0;
+  }
+
+  /** Fetches the group again, with whichever of its lists are in use. Never rejects. */
+  async refresh(): Promise<void> {
+    await this.details.load();
+    if (!this.isMember) return;
+    for (const list of [this.posts, this.files.list, this.roster.members]) list.invalidate();
+  }
+
+  /** Joins, or asks to. */
+  async join(): Promise<void> {
+    const { status } = await this.scope.api.joinGroup({ params: { id: this.id } });
+    await this.stand(status === 'active' ? 'member' : 'requested');
+  }
+
+  /** Leaves, or withdraws my request. The only member's leaving deletes the group. */
+  async leave(): Promise<void> {
+    await this.scope.api.leaveGroup({ params: { id: this.id } });
+    await this.stand('none');
+  }
+
+  async edit(body: GroupFields): Promise<void> {
+    this.details.set(await this.scope.api.updateGroup({ params: { id: this.id }, body }));
+  }
+
+  /** Shows at once, so that it holds even if the rest of the group cannot be fetched. */
+  private async stand(standing: Group['standing']): Promise<void> {
+    const { value } = this.details;
+    if (value) this.details.set({ ...value, standing, requestCount: undefined });
+    await this.details.load();
+  }
+
+  private follow(group: Group | undefined, asOf?: Moment): void {
+    const { last } = this;
+    this.last = group;
+    if (!last || asOf === FROM_CACHE) return;
+    if (isInside(last) && !isInside(group)) this.forgetInside();
+    if (last.standing !== group?.standing) this.onStanding();
+    if (this.isAdmin && last.requestCount !== group?.requestCount) {
+      this.roster.requests.invalidate();
+    }
+  }
+
+  private forgetInside(): void {
+    this.allPosts.forgetGroup(this.id);
+    this.files.forget();
+    this.roster.members.forget();
+    this.roster.requests.forget();
+  }
+}
