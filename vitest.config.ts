@@ -8,7 +8,11 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
       { extends: true, test: { name: 'scripts', include: ['scripts/**/*.test.ts'] } },
-      { extends: true, test: { name: 'server', include: ['apps/server/src/**/*.test.ts'] } },
+      // Each file starts a server of its own, so files can share a process and its loaded modules.
+      {
+        extends: true,
+        test: { name: 'server', include: ['apps/server/src/**/*.test.ts'], isolate: false },
+      },
       // The app's `*.test.tsx` files need React Native, and are Jest's.
       { extends: true, test: { name: 'stores', include: ['apps/mobile/src/**/*.test.ts'] } },
     ],

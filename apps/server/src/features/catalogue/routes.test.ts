@@ -13,6 +13,7 @@ test('all 1,064 institutions can be paged through, once each', async () => {
 test.each([
   ['unilag', 'university-of-lagos'],
   ['lagos', 'university-of-lagos'],
+  ['osun', 'osun-state-university-osogbo'],
   ['UI', 'university-of-ibadan'],
   ['University of Lagos', 'university-of-lagos'],
   ['yaba higher college', 'yaba-college-of-technology-yaba'],
