@@ -59,10 +59,7 @@ export async function searchInstitutions({ db }: Context, text: string, cursor?:
     .selectAll()
     .where(sql<boolean>`search_text like all (${wordStarts}::text[])`)
     .orderBy(sql`${phrase} = any (search_names)`, 'desc')
-    .orderBy(
-      sql`' ' || array_to_string(search_names, ' ') like all (${wordStarts}::text[])`,
-      'desc',
-    )
+    .orderBy(sql`' ' || search_names[1] like all (${wordStarts}::text[])`, 'desc')
     .orderBy(sql`array_position(array['university', 'polytechnic', 'college'], type)`)
     .orderBy(phrase ? sql`length(name)` : sql`name`)
     .orderBy('id')
