@@ -120,7 +120,7 @@ test('Tab goes down the screen in order, and skips the tabs that are covered', a
   await expect(phone.item('First')).toBeVisible();
   await phone.post('Third');
 
-  await phone.button('Find students').focus();
+  await phone.button(/^Notifications/).focus();
   const visited = [];
   for (let stop = 0; stop < 7; stop++) {
     await phone.page.keyboard.press('Tab');

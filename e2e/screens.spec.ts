@@ -192,6 +192,7 @@ test.describe('axe finds nothing serious, in light or dark', () => {
     await phone.role('tab', /^Received/).click();
     await see('requests', 'Chukwuemeka');
     await phone.tap('Find students');
+    await phone.role('tab', 'Your school').click();
     await see('find-students', 'At University of Nigeria');
     await phone.open('chats');
     await see('chats', 'Should I bring');

@@ -26,13 +26,18 @@ export default {
     blockedPermissions: [
       // The phone's own camera app records the sound.
       'android.permission.RECORD_AUDIO',
+      // Only for notifications that an app schedules itself.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-NG' },
   experiments: { baseUrl: APP_PATH },
+  // Without a project, the app runs with no push.
+  extra: { eas: { projectId: process.env['EAS_PROJECT_ID'] } },
   plugins: [
+    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: palettes.light.action }],
     [
       'expo-image-picker',
       {

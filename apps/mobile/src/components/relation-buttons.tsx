@@ -1,12 +1,15 @@
+import { CONNECTION_REQUESTS } from '@coursemate/contract';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import type { KnownPerson, PersonModel } from '../stores/app';
+import { failedWith } from '../stores/shared/failures';
 import { Button, type ButtonProps } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Inline } from '../ui/stack';
 import { useToast } from '../ui/toast';
 import { useApp } from './app-context';
 import { PersonRow } from './person-row';
+import { useNavigator } from './routes';
 import { useCommand } from './use-command';
 import { useOpenChat } from './use-open-chat';
 
@@ -26,8 +29,18 @@ export const RelationButtons = observer(function RelationButtons({
   const { run } = useCommand();
   const chat = useOpenChat(person.id);
   const [isAsking, setAsking] = useState(false);
+  const [isAtLimit, setAtLimit] = useState(false);
+  const navigation = useNavigator();
   const { relation } = person;
   const name = person.summary?.displayName ?? 'this student';
+
+  async function request() {
+    await person.request().catch((error: unknown) => {
+      // Any other conflict is a relation that I had not heard of, which has been fetched by now.
+      if (failedWith(error, 409) && person.relation === 'none') setAtLimit(true);
+      else throw error;
+    });
+  }
 
   async function accept() {
     await person.accept();
@@ -52,7 +65,7 @@ export const RelationButtons = observer(function RelationButtons({
           kind: full ? 'primary' : 'soft',
           label: 'Connect',
           spokenLabel: `Connect with ${name}`,
-          onPress: () => run(() => person.request()),
+          onPress: () => run(request),
         })}
       {relation === 'sent' &&
         button({
@@ -85,6 +98,13 @@ export const RelationButtons = observer(function RelationButtons({
           {full && button({ kind: 'neutral', label: 'Disconnect', onPress: ask })}
         </>
       )}
+      {isAtLimit && (
+        <ConfirmSheet
+          {...AT_LIMIT}
+          onConfirm={() => navigation.push('Connections', { tab: 'sent' })}
+          onClose={() => setAtLimit(false)}
+        />
+      )}
       {isAsking && (
         <ConfirmSheet
           {...(relation === 'connected' ? disconnecting(name) : withdrawing(name))}
@@ -95,6 +115,14 @@ export const RelationButtons = observer(function RelationButtons({
     </Inline>
   );
 });
+
+const AT_LIMIT = {
+  title: `You have ${CONNECTION_REQUESTS.maxWaiting} requests waiting`,
+  message: `That is the most at one time, so this one was not sent. Withdraw one, or wait for an answer. A request ends by itself after ${CONNECTION_REQUESTS.lifeDays} days.`,
+  confirmLabel: 'See sent requests',
+  confirmKind: 'primary',
+  cancelLabel: 'Not now',
+} as const;
 
 const disconnecting = (name: string) => ({
   title: `Disconnect from ${name}?`,

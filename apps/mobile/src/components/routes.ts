@@ -33,7 +33,11 @@ export type Routes = {
   GroupRequests: { id: string };
   NewChat: undefined;
   Conversation: { id: string };
+  MessagePhoto: { id: string; messageId: string };
+  Notifications: undefined;
   Settings: undefined;
+  PushSettings: undefined;
+  BlockedUsers: undefined;
   ChangePassword: undefined;
   SignInEmail: undefined;
 };

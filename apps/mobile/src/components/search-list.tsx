@@ -1,6 +1,6 @@
 import { space } from '@coursemate/design';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Search } from '../stores/app';
 import type { EmptyStateProps } from '../ui/empty-state';
@@ -14,13 +14,17 @@ interface SearchListProps<Item extends { id: string }> {
   renderItem: (item: Item) => ReactElement;
   empty: EmptyStateProps;
   header?: ReactElement;
+  /** Between the box and the results. */
+  above?: ReactNode;
+  /** Takes the results' place. */
+  instead?: ReactElement;
 }
 
 /** A search box over the results that the server finds for it. */
 export const SearchList = observer(function SearchList<Item extends { id: string }>(
   props: SearchListProps<Item>,
 ) {
-  const { search, label, placeholder, ...list } = props;
+  const { search, label, placeholder, above, instead, ...list } = props;
   return (
     <>
       <View style={styles.box}>
@@ -32,7 +36,8 @@ export const SearchList = observer(function SearchList<Item extends { id: string
           onChange={(text) => search.setQuery(text)}
         />
       </View>
-      <List source={search.results} items={search.results.items} {...list} />
+      {above}
+      {instead ?? <List source={search.results} items={search.results.items} {...list} />}
     </>
   );
 });

@@ -1,7 +1,20 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { reaction } from 'mobx';
 import { useCallback } from 'react';
+import { useAccount } from './app-context';
 
-/** Loads a store each time that the screen comes into view. */
+/** Loads a store each time that the screen comes into view, and when a block has emptied it. */
 export function useLoad(source: { load(): Promise<void> }): void {
-  useFocusEffect(useCallback(() => void source.load(), [source]));
+  const { visibility } = useAccount();
+  useFocusEffect(
+    useCallback(
+      () =>
+        reaction(
+          () => visibility.changedAt,
+          () => void source.load(),
+          { fireImmediately: true },
+        ),
+      [source, visibility],
+    ),
+  );
 }

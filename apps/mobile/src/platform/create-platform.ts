@@ -4,6 +4,7 @@ import { createHttp } from './http';
 import { files } from './media/files';
 import { picker } from './media/picker';
 import type { Platform } from './platform';
+import { createPush } from './push/create-push';
 import { preferences, secrets } from './storage/key-values';
 import type { LocalStore } from './storage/local-store';
 import { openLocalStore } from './storage/open-local-store';
@@ -25,6 +26,7 @@ export function createPlatform(): Platform {
     files,
     watchDevice,
     media: deviceMedia(address),
+    push: createPush(),
     uuid,
     timing: TIMING,
   };

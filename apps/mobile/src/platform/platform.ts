@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { FileStore } from './media/file-store';
 import type { MediaPicker } from './media/media-picker';
+import type { DevicePush } from './push/device-push';
 import type { KeyValue, LocalStore } from './storage/local-store';
 import type { Timing } from './timing';
 import type { ChatTransport, TransportOwner } from './transport/chat-transport';
@@ -41,6 +42,7 @@ export interface Platform {
   /** Returns a function that stops watching. */
   watchDevice(listener: DeviceListener): () => void;
   media: DeviceMedia;
+  push: DevicePush;
   uuid(): string;
   timing: Timing;
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { TermsScreen } from '../features/auth/terms-screen';
 import { ConversationScreen } from '../features/chat/conversation-screen';
+import { MessagePhotoScreen } from '../features/chat/message-photo-screen';
 import { NewChatScreen } from '../features/chat/new-chat-screen';
 import { CreatePostScreen } from '../features/compose/create-post-screen';
 import { CreateGroupScreen } from '../features/groups/create-group-screen';
@@ -10,6 +11,7 @@ import { GroupRequestsScreen } from '../features/groups/requests-screen';
 import { PhotosScreen } from '../features/post/photos-screen';
 import { PostScreen } from '../features/post/post-screen';
 import { QuizScreen } from '../features/post/quiz-screen';
+import { NotificationsScreen } from '../features/notifications/notifications-screen';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
 import { PendingScreen } from '../features/onboarding/pending-screen';
 import { SchoolEmailScreen } from '../features/onboarding/school-email-screen';
@@ -17,7 +19,9 @@ import { ConnectionsScreen } from '../features/people/connections-screen';
 import { FindStudentsScreen } from '../features/people/find-students-screen';
 import { EditProfileScreen } from '../features/profile/edit-profile-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
+import { BlockedUsersScreen } from '../features/settings/blocked-users-screen';
 import { ChangePasswordScreen } from '../features/settings/change-password-screen';
+import { PushSettingsScreen } from '../features/settings/push-settings-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { SignInEmailScreen } from '../features/settings/sign-in-email-screen';
 import type { Stage } from '../stores/app';
@@ -82,7 +86,15 @@ function Verified({ link }: { link: IncomingLink }) {
         <Stack.Screen name="GroupRequests" component={GroupRequestsScreen} />
         <Stack.Screen name="NewChat" component={NewChatScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen
+          name="MessagePhoto"
+          component={MessagePhotoScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="PushSettings" component={PushSettingsScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />

@@ -11,12 +11,14 @@ import { MyProfileScreen } from '../features/profile/profile-screen';
 import { themed, useIsWide } from '../ui/theme';
 import { Destinations } from './destinations';
 import { BARE } from './navigation';
+import { usePush } from './use-push';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const bottomBar = (props: BottomTabBarProps) => <BottomBar {...props} />;
 
 export function Tabs() {
+  usePush();
   return (
     <Tab.Navigator screenOptions={BARE} tabBar={bottomBar}>
       <Tab.Screen name="Feed" component={FeedScreen} />

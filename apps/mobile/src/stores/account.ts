@@ -4,26 +4,32 @@ import { reaction } from 'mobx';
 import { withCredentials, type Credentials } from '../platform/http';
 import type { Platform } from '../platform/platform';
 import type { LocalStore } from '../platform/storage/local-store';
+import { Blocks } from './blocks';
 import { Catalogue } from './catalogue';
 import { Chat } from './chat/chat';
 import { Composer } from './compose/composer';
+import { Discover } from './discover';
 import { Drafts } from './drafts';
 import { Groups } from './groups/groups';
 import { Link } from './link';
 import { Media } from './media';
 import type { Network } from './network';
+import { Notifications } from './notifications';
 import { People } from './people';
 import type { PersonModel } from './person';
 import { Posts } from './posts';
 import { ProfilePhoto } from './profile-photo';
+import { Push } from './push';
 import { Security } from './security';
 import { signedOutError } from './session/token-keeper';
 import { AccountStorage } from './shared/account-storage';
 import { aroundCalls } from './shared/around-calls';
+import { inBackground } from './shared/failures';
 import { makeStore } from './shared/make-store';
 import { FROM_CACHE, now, type Moment } from './shared/moment';
 import type { Scope } from './shared/scope';
 import { SyncTask } from './shared/sync-task';
+import { Visibility } from './shared/visibility';
 import { Verification } from './verification';
 
 interface Options {
@@ -38,17 +44,22 @@ interface Options {
 /** All that belongs to one student. It lives from sign-in to sign-out. */
 export class Account {
   me: Me;
+  readonly blocks: Blocks;
   readonly catalogue: Catalogue;
   readonly chat: Chat;
   readonly composer: Composer;
+  readonly discover: Discover;
   readonly drafts: Drafts;
   readonly groups: Groups;
   readonly media: Media;
+  readonly notifications: Notifications;
   readonly people: People;
   readonly photo: ProfilePhoto;
   readonly posts: Posts;
+  readonly push: Push;
   readonly security: Security;
   readonly verification: Verification;
+  readonly visibility: Visibility;
   private meAsOf = FROM_CACHE;
   private readonly options: Options;
   private readonly lifetime = new AbortController();
@@ -62,11 +73,13 @@ export class Account {
     const client = createClient(withCredentials(platform.createHttp(), credentials));
     const api = aroundCalls(network.watch(client), (call) => this.whileOpen(call));
     const storage = new AccountStorage(store, me.id, signal);
-    const scope = { userId: me.id, api, storage, network, platform, signal };
+    const visibility = new Visibility(storage, () => this.visibilityChanged());
+    const scope = { userId: me.id, api, storage, visibility, network, platform, signal };
 
     this.me = me;
     this.options = options;
     this.scope = scope;
+    this.visibility = visibility;
     this.fetchMe = new SyncTask(scope, async () => {
       const asOf = now();
       this.setMe(await api.getMe(), asOf);
@@ -84,6 +97,10 @@ export class Account {
     this.composer = new Composer(scope, this.drafts, this.posts);
     this.photo = new ProfilePhoto(scope, this.drafts, (photoId) => this.updateProfile({ photoId }));
     this.chat = new Chat(scope, this.link, this.people, this.drafts);
+    this.blocks = new Blocks(scope, () => this.refresh());
+    this.discover = new Discover(scope, this.people);
+    this.notifications = new Notifications(scope);
+    this.push = new Push(scope);
     this.security = new Security(scope, (latest) => this.setMe(latest));
     this.verification = new Verification(scope, (latest) => this.setMe(latest));
     makeStore(this);
@@ -109,11 +126,20 @@ export class Account {
 
   /** Reads what the first screen needs from storage, then starts to keep it up to date. */
   async open(): Promise<void> {
-    await Promise.all([this.drafts.restore().then(() => this.chat.restore()), this.media.restore()]);
+    await Promise.all([
+      this.drafts.restore().then(() => this.chat.restore()),
+      this.media.restore(),
+    ]);
+    await this.visibility.restore();
     this.composer.tray.open();
     this.photo.open();
     const { network, signal } = this.scope;
     const options = { signal, fireImmediately: true };
+    reaction(
+      () => this.me.visibilityRev,
+      (rev) => this.visibility.follow(rev),
+      options,
+    );
     reaction(
       () => network.active,
       (active) => active && void this.refresh(),
@@ -154,7 +180,17 @@ export class Account {
   private receive(event: ServerEvent): void {
     this.chat.receive(event);
     this.people.receive(event);
+    this.notifications.receive(event);
+    if (event.type === 'ready' || event.type === 'me') void this.refresh();
     this.groups.receive(event);
+  }
+
+  /** Lists and resources forget by themselves. These are the other caches, and the badges. */
+  private visibilityChanged(): void {
+    this.chat.forgetCached();
+    inBackground(this.scope.platform.media.clearCache());
+    void this.people.received.load();
+    this.notifications.refresh();
   }
 
   private connectionChanged(person: PersonModel): void {

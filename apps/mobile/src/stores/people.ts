@@ -1,4 +1,10 @@
-import { PAGE_SIZE, type Person, type RelatedPerson, type ServerEvent } from '@coursemate/contract';
+import {
+  PAGE_SIZE,
+  type Person,
+  type RelatedPerson,
+  type Relation,
+  type ServerEvent,
+} from '@coursemate/contract';
 import { PersonModel } from './person';
 import type { Moment } from './shared/moment';
 import { PagedList, type List } from './shared/paged-list';
@@ -51,7 +57,7 @@ export class People {
     );
   }
 
-  adopt(data: Person, asOf: Moment): KnownPerson {
+  adopt(data: Person & { relation?: Relation }, asOf: Moment): KnownPerson {
     const person = this.get(data.id);
     person.update(data, asOf);
     return person as KnownPerson;

@@ -33,6 +33,11 @@ export class PostModel {
     return this.author.id === this.scope.userId;
   }
 
+  /** A block has come since the server last showed it. */
+  get isOutdated(): boolean {
+    return this.scope.visibility.outdates(this.asOf);
+  }
+
   get liked(): boolean {
     return this.likeWanted ?? this.data.liked;
   }

@@ -63,7 +63,7 @@ export class Posts {
     const asOf = now();
     for (const post of this.byId.values()) if (post.data.group?.id === id) post.markGone(asOf);
     this.inGroup(id).forget();
-    inBackground(this.eraseOpenedIn(id));
+    inBackground(this.eraseCachedIn(id));
   }
 
   /** One post, for its own screen to keep. Once opened, it can be read offline. */
@@ -80,7 +80,8 @@ export class Posts {
         throw error;
       }
     };
-    return new Lookup(this.scope, this.byId.get(id), fetch, async () => {
+    const listed = this.byId.get(id);
+    return new Lookup(this.scope, listed?.isOutdated ? undefined : listed, fetch, async () => {
       const cached = await storage.get<Post>('cache', `post/${id}`);
       return cached && this.adopt(cached, FROM_CACHE);
     });
@@ -123,11 +124,18 @@ export class Posts {
     return post;
   }
 
-  private async eraseOpenedIn(groupId: string): Promise<void> {
+  /** Reaches what was cached before this launch, and has not been read since. */
+  private async eraseCachedIn(groupId: string): Promise<void> {
     const { storage } = this.scope;
-    for (const [key, post] of await storage.list<Post>('cache')) {
-      if (!key.startsWith('post/') || post.group?.id !== groupId) continue;
-      for (const each of [key, `comments/${post.id}`]) storage.save('cache', each, undefined);
+    const isTheirs = (post: Post) => post.group?.id === groupId;
+    for (const [key, value] of await storage.list<Post | Post[]>('cache')) {
+      if (!/^(feed|posts?)\//.test(key)) continue;
+      if (Array.isArray(value)) {
+        const rest = value.filter((post) => !isTheirs(post));
+        if (rest.length < value.length) storage.save('cache', key, rest);
+      } else if (isTheirs(value)) {
+        for (const each of [key, `comments/${value.id}`]) storage.save('cache', each, undefined);
+      }
     }
   }
 
@@ -137,7 +145,7 @@ export class Posts {
     this.kept.add(post.id);
     const { storage, signal } = this.scope;
     reaction(
-      () => (post.gone ? undefined : post.snapshot),
+      () => (post.gone || post.isOutdated ? undefined : post.snapshot),
       (snapshot) => storage.save('cache', `post/${post.id}`, snapshot),
       { signal, fireImmediately: true },
     );

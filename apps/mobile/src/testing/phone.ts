@@ -2,6 +2,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { onTestFinished } from 'vitest';
 import { createHttp } from '../platform/http';
 import type { DeviceListener, Platform } from '../platform/platform';
+import { NO_PUSH } from '../platform/push/device-push';
 import type { KeyValue } from '../platform/storage/local-store';
 import { createMemoryStore } from '../platform/storage/memory-store';
 import { openSqliteStore } from '../platform/storage/sqlite-store';
@@ -126,6 +127,7 @@ export class Phone {
         },
         clearCache: async () => this.images.clear(),
       },
+      push: NO_PUSH,
       uuid: () => crypto.randomUUID(),
       timing,
     };

@@ -11,6 +11,8 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** `primary` where nothing is destroyed. */
+  confirmKind?: 'danger' | 'primary';
   cancelLabel?: string;
   onConfirm: () => void;
   /** Called on either answer. */
@@ -51,7 +53,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
             <Stack gap="sm" style={styles.answers}>
               <Button kind="neutral" label={cancelLabel} onPress={onClose} />
               <Button
-                kind="danger"
+                kind={props.confirmKind ?? 'danger'}
                 label={confirmLabel}
                 onPress={() => {
                   onClose();

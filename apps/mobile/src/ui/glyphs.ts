@@ -3,6 +3,8 @@ export type { LucideIcon as Glyph } from 'lucide-react-native';
 export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
 export { default as AtSign } from 'lucide-react-native/icons/at-sign';
 export { default as BadgeCheck } from 'lucide-react-native/icons/badge-check';
+export { default as Ban } from 'lucide-react-native/icons/ban';
+export { default as Bell } from 'lucide-react-native/icons/bell';
 export { default as BookOpen } from 'lucide-react-native/icons/book-open';
 export { default as Camera } from 'lucide-react-native/icons/camera';
 export { default as Check } from 'lucide-react-native/icons/check';

@@ -7,7 +7,7 @@ import { Text } from './text';
 import { themed } from './theme';
 import { Touchable } from './touchable';
 
-interface MenuRowProps {
+export interface MenuRowProps {
   label: string;
   detail?: string;
   glyph?: Glyph;
@@ -16,6 +16,7 @@ interface MenuRowProps {
   trailing?: ReactNode;
   /** Makes the row a switch. */
   checked?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -27,6 +28,7 @@ export function MenuRow(props: MenuRowProps) {
     <Touchable
       role={checked === undefined ? 'button' : 'switch'}
       aria-checked={checked}
+      disabled={props.disabled}
       onPress={onPress}
       style={styles.row}
     >

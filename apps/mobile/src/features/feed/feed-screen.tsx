@@ -15,6 +15,7 @@ import { Search, TrendingUp, UsersRound } from '../../ui/glyphs';
 import { Segments } from '../../ui/segments';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { BellButton } from './bell-button';
 
 const SEGMENTS = [
   { key: 'feed', label: 'Network' },
@@ -88,6 +89,7 @@ export const FeedScreen = observer(function FeedScreen() {
         <>
           <RefreshButton onRefresh={refresh} />
           <IconButton glyph={Search} label="Find students" onPress={findStudents} />
+          <BellButton />
         </>
       }
     >

@@ -8,6 +8,7 @@ import { Screen } from '../../components/screen';
 import { useLoad } from '../../components/use-load';
 import { IconButton } from '../../ui/button';
 import { PencilLine, Settings } from '../../ui/glyphs';
+import { BlockButton } from './block-button';
 import { ProfileHeader } from './profile-header';
 
 export function MyProfileScreen() {
@@ -51,6 +52,7 @@ const Profile = observer(function Profile({ id, kind }: { id: string; kind: 'tab
       actions={
         <>
           <RefreshButton onRefresh={refresh} />
+          {!isMe && profile && <BlockButton person={person} />}
           {isMe && (
             <IconButton
               glyph={Settings}

@@ -4,7 +4,7 @@ import type { ScreenProps } from '../../components/routes';
 import { Screen } from '../../components/screen';
 import { useSignOut } from '../../components/use-sign-out';
 import { ScrollBody } from '../../ui/frame';
-import { AtSign, KeyRound, LogOut, ScrollText } from '../../ui/glyphs';
+import { AtSign, Ban, Bell, KeyRound, LogOut, ScrollText } from '../../ui/glyphs';
 import { MenuRow } from '../../ui/menu-row';
 import { DataSaverRow } from './data-saver-row';
 
@@ -17,6 +17,16 @@ export const SettingsScreen = observer(function SettingsScreen({
     <Screen title="Settings">
       <ScrollBody flush>
         <DataSaverRow />
+        <MenuRow
+          glyph={Bell}
+          label="Push notifications"
+          onPress={() => navigation.navigate('PushSettings')}
+        />
+        <MenuRow
+          glyph={Ban}
+          label="Blocked users"
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
         <MenuRow
           glyph={AtSign}
           label="Sign-in address"

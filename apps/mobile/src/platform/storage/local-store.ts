@@ -4,7 +4,7 @@ export interface KeyValue {
   set(key: string, value: string | null): Promise<void>;
 }
 
-export type Shelf = 'cache' | 'conversations' | 'drafts' | 'history' | 'outbox';
+export type Shelf = 'cache' | 'conversations' | 'drafts' | 'history' | 'outbox' | 'visibility';
 
 export interface Change {
   shelf: Shelf;

@@ -44,6 +44,15 @@ export class AccountStorage {
     inBackground(this.commit(shelf, key, value));
   }
 
+  /** Removes a shelf's records. A read that is asked for after this finds none of them. */
+  clear(shelf: Shelf): Promise<void> {
+    return this.inTurn(async () => {
+      const records = await this.store.list(this.accountId, shelf);
+      const changes = records.map(({ key }) => ({ shelf, key, value: null }));
+      await this.store.write(this.accountId, changes);
+    });
+  }
+
   /** Resolves once every write so far has finished. */
   settled(): Promise<void> {
     return this.inTurn(() => Promise.resolve());

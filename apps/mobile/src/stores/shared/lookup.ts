@@ -1,12 +1,16 @@
-import { runInAction } from 'mobx';
 import { isGone } from './failures';
 import { makeStore } from './make-store';
+import { now, type Moment } from './moment';
 import type { Scope } from './scope';
 import { SyncTask, type LoadStatus } from './sync-task';
 
 /** Finds the model that a link names, which no list may have brought yet. */
 export class Lookup<Model> {
-  value: Model | undefined;
+  private held: Model | undefined;
+  private asOf = now();
+  private readonly scope: Scope;
+  /** The server answered that there is no such thing. */
+  isGone = false;
   private readonly task: SyncTask;
 
   constructor(
@@ -15,21 +19,23 @@ export class Lookup<Model> {
     fetch: () => Promise<Model>,
     restore?: () => Promise<Model | undefined>,
   ) {
-    this.value = known;
+    this.scope = scope;
+    this.held = known;
     this.task = new SyncTask(scope, async () => {
-      if (restore && this.value === undefined) {
-        const cached = await restore();
-        runInAction(() => (this.value = cached));
-      }
+      const asOf = now();
+      if (restore && this.value === undefined) this.hold(await restore(), asOf);
       try {
-        const found = await fetch();
-        runInAction(() => (this.value = found));
+        this.hold(await fetch(), asOf);
       } catch (error) {
-        if (isGone(error)) runInAction(() => (this.value = undefined));
+        if (isGone(error)) this.hold(undefined, asOf);
         throw error;
       }
     });
     makeStore(this);
+  }
+
+  get value(): Model | undefined {
+    return this.scope.visibility.outdates(this.asOf) ? undefined : this.held;
   }
 
   get status(): LoadStatus {
@@ -43,5 +49,15 @@ export class Lookup<Model> {
   /** Call when a screen shows it, and to retry. Never rejects. */
   load(): Promise<void> {
     return this.task.run();
+  }
+
+  private settle(value: Model | undefined): void {
+    this.value = value;
+    this.isGone = value === undefined;
+  }
+
+  private hold(model: Model | undefined, asOf: Moment): void {
+    this.held = model;
+    this.asOf = asOf;
   }
 }

@@ -34,6 +34,8 @@ export class PagedList<Item extends { id: string }, Data = Item> {
   private added: { item: Item; at: Moment; atEnd?: boolean }[] = [];
   private cursor: string | null = null;
   private pages = 0;
+  /** When the first page was asked for, of the server or of the cache. */
+  private askedAt = FROM_CACHE;
   private fetchedAt = 0;
   private outdatedAt = FROM_CACHE;
   private firstPageAsOf = FROM_CACHE;
@@ -51,8 +53,8 @@ export class PagedList<Item extends { id: string }, Data = Item> {
 
   get items(): Item[] {
     const added = (atEnd?: boolean) =>
-      this.added.filter((entry) => entry.atEnd === atEnd).map(({ item }) => item);
-    const all = [...added(), ...(this.loaded ?? []), ...added(true)];
+      this.stillAdded.filter((entry) => entry.atEnd === atEnd).map(({ item }) => item);
+    const all = [...added(), ...(this.stillLoaded ?? []), ...added(true)];
     const unique = new Map(all.map((item) => [item.id, item]));
     return [...unique.values()].filter((item) => this.source.belongs?.(item) ?? true);
   }
@@ -64,7 +66,7 @@ export class PagedList<Item extends { id: string }, Data = Item> {
 
   /** `ready` with no items is the empty state. */
   get status(): LoadStatus {
-    return this.firstPage.status(this.loaded !== undefined || this.added.length > 0);
+    return this.firstPage.status(this.hasContent);
   }
 
   /** Why the first page, or its refresh, did not come. */
@@ -73,13 +75,25 @@ export class PagedList<Item extends { id: string }, Data = Item> {
   }
 
   get hasMore(): boolean {
-    return this.cursor !== null;
+    return this.cursor !== null && this.stillLoaded !== undefined;
+  }
+
+  private get stillLoaded(): Item[] | undefined {
+    return this.scope.visibility.outdates(this.askedAt) ? undefined : this.loaded;
+  }
+
+  private get stillAdded() {
+    return this.added.filter(({ at }) => !this.scope.visibility.outdates(at));
+  }
+
+  private get hasContent(): boolean {
+    return this.stillLoaded !== undefined || this.stillAdded.length > 0;
   }
 
   /** Call when a screen shows the list. Refreshes quietly, unless that would lose their place. */
   async load(): Promise<void> {
     const isRecent = Date.now() - this.fetchedAt < (this.source.freshForMs ?? 0);
-    const isOutdated = this.outdatedAt >= this.firstPageAsOf;
+    const isOutdated = this.outdatedAt >= this.firstPageAsOf || !this.stillLoaded;
     if (isOutdated || (this.pages === 1 && !isRecent)) await this.firstPage.run();
   }
 
@@ -91,7 +105,7 @@ export class PagedList<Item extends { id: string }, Data = Item> {
 
   async loadMore(): Promise<void> {
     const { cursor, firstPageAsOf } = this;
-    if (cursor === null || this.loadingMore) return;
+    if (cursor === null || !this.stillLoaded || this.loadingMore) return;
     this.loadingMore = true;
     this.moreError = undefined;
     const asOf = now();
@@ -158,10 +172,14 @@ export class PagedList<Item extends { id: string }, Data = Item> {
     const { cache } = this.source;
     if (!cache) return;
     const { storage, signal } = this.scope;
+    this.askedAt = now();
     const items = await storage.get<Data[]>('cache', cache.key);
     if (items) this.show({ items, nextCursor: null }, FROM_CACHE);
     reaction(
-      () => this.items.slice(0, cache.size).map((item) => cache.toData(item)),
+      () =>
+        this.hasContent
+          ? this.items.slice(0, cache.size).map((item) => cache.toData(item))
+          : undefined,
       (firstPage) => storage.save('cache', cache.key, firstPage),
       { signal },
     );
@@ -171,6 +189,7 @@ export class PagedList<Item extends { id: string }, Data = Item> {
     if (asOf < this.firstPageAsOf) return;
     this.added = this.added.filter(({ at }) => at > asOf);
     this.firstPageAsOf = asOf;
+    this.askedAt = asOf;
     this.fetchedAt = Date.now();
     this.pages = 0;
     this.show(page, asOf);

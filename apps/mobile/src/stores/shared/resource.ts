@@ -13,7 +13,7 @@ interface Source<Value> {
 
 /** One value from the server: the cached copy first, then a fresh one. */
 export class Resource<Value> {
-  value: Value | undefined = undefined;
+  private held: Value | undefined = undefined;
   private asOf = FROM_CACHE;
   private readonly scope: Scope;
   private readonly source: Source<Value>;
@@ -24,6 +24,10 @@ export class Resource<Value> {
     this.source = source;
     this.task = new SyncTask(scope, () => this.fetch());
     makeStore(this);
+  }
+
+  get value(): Value | undefined {
+    return this.scope.visibility.outdates(this.asOf) ? undefined : this.held;
   }
 
   get status(): LoadStatus {
@@ -40,9 +44,9 @@ export class Resource<Value> {
   }
 
   set(value: Value | undefined, asOf = now()): void {
-    if (asOf < this.asOf) return;
+    if (asOf < this.asOf || this.scope.visibility.outdates(asOf)) return;
     this.asOf = asOf;
-    this.value = value;
+    this.held = value;
     if (asOf !== FROM_CACHE) this.scope.storage.save('cache', this.source.cacheKey, value);
     if (value !== undefined) this.source.onValue?.(value, asOf);
   }

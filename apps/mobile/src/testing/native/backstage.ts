@@ -39,3 +39,6 @@ export async function friends(): Promise<{ ada: Student; bola: Student }> {
   await bola.api.acceptConnection({ params: { userId: ada.id } });
   return { ada, bola };
 }
+
+/** What the stand-in for Expo's push service has been given for a token. */
+export const pushesTo = (token: string) => ask<unknown[]>('pushesTo', token);

@@ -10,6 +10,7 @@ jest.mock('../../../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('../../../../../node_modules/expo-secure-store/build/ExpoSecureStore', () =>
   require('./keychain'),
 );
+jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -18,6 +18,7 @@ export default async function startServer() {
       signUp: server.signUp,
       applicant: server.applicant,
       student: server.student,
+      pushesTo: (token) => server.push.to(token),
       nextCode: server.mailbox.nextCode.bind(server.mailbox),
       nextResetLink: server.mailbox.nextResetLink.bind(server.mailbox),
     }),

@@ -1,0 +1,66 @@
+import { describeNotification, type Notification } from '@coursemate/contract';
+import { radius, size, space } from '@coursemate/design';
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+import { useAccount } from '../../components/app-context';
+import { Avatar } from '../../components/avatar';
+import { useNavigator } from '../../components/routes';
+import { tickingNow } from '../../components/ticking-now';
+import { age } from '../../components/time';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { themed } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+export const NotificationRow = observer(function NotificationRow({
+  notification,
+}: {
+  notification: Notification;
+}) {
+  const { kind, actor, postId, group, commentText, createdAt } = notification;
+  const isNew = useAccount().notifications.isNew(notification);
+  const navigation = useNavigator();
+  const styles = useStyles();
+
+  function open() {
+    if (postId) navigation.push('Post', { id: postId });
+    else if (group) navigation.push('Group', { id: group.id });
+    else navigation.push('Profile', { id: actor.id });
+  }
+
+  return (
+    <Touchable role="link" onPress={open} style={styles.row}>
+      <Avatar person={actor} />
+      <Stack grow gap="xxs">
+        <Text>
+          <Text style={styles.name}>{actor.displayName}</Text>{' '}
+          {describeNotification(kind, group?.name)}
+        </Text>
+        {commentText ? (
+          <Text variant="detail" color="textMuted" numberOfLines={2}>
+            “{commentText}”
+          </Text>
+        ) : null}
+        <Text variant="caption" color={isNew ? 'attentionText' : 'textMuted'}>
+          {`${isNew ? 'New · ' : ''}${age(createdAt, tickingNow())}`}
+        </Text>
+      </Stack>
+      <View style={[styles.dot, isNew && styles.new]} />
+    </Touchable>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: size.stroke.rule,
+    borderColor: colors.line,
+  },
+  name: { fontWeight: '600' },
+  dot: { width: space.sm, height: space.sm, marginTop: space.sm, borderRadius: radius.round },
+  new: { backgroundColor: colors.attention },
+}));

@@ -1,0 +1,3 @@
+import { NO_PUSH } from './device-push';
+
+export const createPush = () => NO_PUSH;

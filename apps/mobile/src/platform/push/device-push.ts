@@ -1,0 +1,30 @@
+import type { PushData } from '@coursemate/contract';
+
+/** `denied` can be changed only in the system's settings. */
+export type PushPermission = 'granted' | 'askable' | 'denied' | 'unavailable';
+
+export interface PushListener {
+  /** Also called for the tap that started the app. */
+  onTap(data: PushData): void;
+  /** Asked of a push that arrives while the app is in front. */
+  shouldShow(data: PushData): boolean;
+  onNewToken(): void;
+}
+
+export interface DevicePush {
+  permission(): Promise<PushPermission>;
+  ask(): Promise<void>;
+  /** Undefined when it cannot be had just now. */
+  token(): Promise<string | undefined>;
+  /** Returns a function that stops watching. */
+  watch(listener: PushListener): () => void;
+  clearDelivered(): Promise<void>;
+}
+
+export const NO_PUSH: DevicePush = {
+  permission: () => Promise.resolve('unavailable'),
+  ask: () => Promise.resolve(),
+  token: () => Promise.resolve(undefined),
+  watch: () => () => {},
+  clearDelivered: () => Promise.resolve(),
+};
