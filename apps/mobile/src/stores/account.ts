@@ -190,6 +190,7 @@ export class Account {
     this.chat.forgetCached();
     inBackground(this.scope.platform.media.clearCache());
     void this.people.received.load();
+    void this.groups.mine.load();
     this.notifications.refresh();
   }
 
