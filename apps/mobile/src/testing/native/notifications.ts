@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { PushData } from '@coursemate/contract';
 import type { NotificationHandler } from 'expo-notifications';
 
@@ -10,7 +11,7 @@ class PushDevice {
   answer: 'allow' | 'refuse' = 'allow';
   permission = { granted: false, canAskAgain: true };
   prompts = 0;
-  token = `ExponentPushToken[${crypto.randomUUID()}]`;
+  token = `ExponentPushToken[${randomUUID()}]`;
   channels = new Set<string>();
   delivered: PushData[] = [];
   lastResponse: object | null = null;
