@@ -1,4 +1,6 @@
+import { groupOf, photo } from '@coursemate/server/testing';
 import { expect, say, test } from './support/fixtures.ts';
+import { inspect } from './support/inspect.ts';
 
 test('acceptance 7: a direct message appears for the other student within 2 s, with an unread count of 1', async ({
   newPhone,
@@ -35,7 +37,7 @@ async function signalOf(page) {
   };
 }
 
-test('a message written offline shows as sending, and goes once the network is back', async ({
+test('acceptance 8: a message written offline shows as sending, and goes once the network is back', async ({
   phone,
   friends: { ada, musa, chatId },
 }) => {
@@ -133,4 +135,112 @@ test('Enter sends at a desk, and starts a new line on a phone', async ({
 
   await phone.field('Message').pressSequentially('Three\nFour');
   await expect(phone.field('Message')).toHaveValue('Three\nFour');
+});
+
+test('two students chat in a group, with typing and a photo', async ({
+  newPhone,
+  campus,
+  friends: { ada, musa, chatId },
+}) => {
+  const ngozi = await campus.student({ displayName: 'Ngozi Chukwuemeka-Okonkwo' });
+  const { id, conversationId } = await groupOf(ada, [musa, ngozi], {
+    name: 'COS 201 study circle',
+  });
+  await groupOf(ngozi, [musa], { name: 'Engineering Mathematics past questions and answers' });
+  await say(ada, chatId, 'Have you seen the timetable?');
+  await say(musa, conversationId, 'Who has the notes on linked lists?');
+  await say(ngozi, conversationId, 'Not me o. The test has moved to Thursday, 9 am, in LT 2.');
+  await say(ngozi, conversationId, 'Bring your ID');
+  const [adas, musas] = [await newPhone(), await newPhone()];
+  await Promise.all([adas.signIn(ada, `chats/${conversationId}`), musas.signIn(musa, 'chats')]);
+  await expect(musas.text('Ngozi: Bring your ID')).toBeVisible();
+  await expect(musas.text('No messages yet')).toBeVisible();
+  await inspect(musas.page, 'chats-with-groups');
+  await musas.follow('COS 201 study circle');
+  await expect(musas.heading('Unread messages')).toBeVisible();
+  await expect(musas.role('article', 'From Ngozi Chukwuemeka-Okonkwo')).toHaveCount(2);
+
+  const chooser = adas.page.waitForEvent('filechooser');
+  await adas.tap('Add from gallery');
+  await (await chooser).setFiles({ name: 'n.jpg', mimeType: 'image/jpeg', buffer: await photo() });
+  await adas.field('Caption').fill('Here are my notes');
+  await expect(musas.text('Ada is typing…')).toBeVisible();
+  await inspect(adas.page, 'chat-attaching');
+  await adas.tap('Send');
+  await expect(adas.mark('Here are my notes', 'Sent')).toBeVisible();
+  const message = musas.role('article', 'From Ada Obi');
+  await expect(message).toContainText('Here are my notes');
+  await expect(message.locator('img[src*="/media/"]')).toBeVisible();
+  await inspect(musas.page, 'chat-group');
+
+  await musas.tap('Photo');
+  await expect(musas.button('Zoom in')).toBeVisible();
+  await musas.tap('Close');
+  await musas.follow('COS 201 study circle');
+  await expect(musas.page).toHaveURL(new RegExp(`/groups/${id}`));
+});
+
+test('a student deletes a message with a long press, or from the keyboard', async ({
+  newPhone,
+  friends: { ada, musa, chatId },
+}) => {
+  for (const text of ['Wrong chat', 'Also wrong']) await say(ada, chatId, text);
+  await say(musa, chatId, 'No wahala');
+  const [adas, musas] = [await newPhone(), await newPhone()];
+  await Promise.all([adas.signIn(ada, `chats/${chatId}`), musas.signIn(musa, `chats/${chatId}`)]);
+  await expect(musas.item('Wrong chat')).toBeVisible();
+  await expect(adas.button('Delete message')).toHaveCount(2);
+
+  await adas.item('Wrong chat').hover();
+  await adas.page.mouse.down();
+  await expect(adas.heading('Delete this message?')).toBeVisible();
+  await adas.page.mouse.up();
+  await inspect(adas.page, 'chat-delete');
+  await adas.tap('Delete for everyone');
+  await expect(musas.item('Wrong chat')).toBeHidden();
+
+  await expect(adas.button('Delete message')).toHaveCount(1);
+  await adas.button('Delete message').press('Enter');
+  await adas.button('Delete for everyone').press('Enter');
+  await expect(musas.role('article')).toHaveText([/No wahala/]);
+});
+
+test('a long unread chat opens where reading left off', async ({
+  phone,
+  friends: { ada, musa, chatId },
+}) => {
+  for (let number = 1; number <= 45; number++) await say(musa, chatId, `Message ${number}.`);
+  await ada.api.markRead({ params: { id: chatId }, body: { seq: 10 } });
+  await phone.signIn(ada, 'chats');
+  await phone.follow('Message 45.');
+  await expect(phone.heading('Unread messages')).toBeInViewport();
+  await expect(phone.item('Message 11.')).toBeInViewport();
+});
+
+test('what was written to a group after being removed from it can still be read', async ({
+  phone,
+  friends: { ada, musa },
+}) => {
+  const { id, conversationId } = await groupOf(musa, [ada]);
+  await say(musa, conversationId, 'Members only');
+  const setSignal = await signalOf(phone.page);
+  await phone.signIn(ada, `chats/${conversationId}`);
+  await expect(phone.item('Members only')).toBeVisible();
+  await setSignal(false);
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Add from gallery');
+  await (await chooser).setFiles({ name: 'n.jpg', mimeType: 'image/jpeg', buffer: await photo() });
+  await phone.field('Caption').fill('My working for question 3');
+  await phone.tap('Send');
+  await expect(phone.item('Paused at 0%')).toBeVisible();
+  await inspect(phone.page, 'chat-photo-waiting');
+  await musa.api.removeMember({ params: { id, userId: ada.id } });
+  await setSignal(true);
+
+  await expect(phone.mark('My working for question 3', 'Not sent')).toBeVisible();
+  await expect(phone.text(/no longer in this chat/)).toBeVisible();
+  await expect(phone.item('Members only')).toBeHidden();
+  await inspect(phone.page, 'chat-closed');
+  await phone.tap('Discard');
+  await expect(phone.text('You are not in this chat')).toBeVisible();
 });

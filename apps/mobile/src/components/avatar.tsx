@@ -1,9 +1,9 @@
-import { radius, size as sizes, tints } from '@coursemate/design';
+import { radius, size as sizes } from '@coursemate/design';
 import { StyleSheet, View } from 'react-native';
 import { UserRound } from '../ui/glyphs';
 import { initialsOf } from '../ui/initials';
 import { Text } from '../ui/text';
-import { useScheme } from '../ui/theme';
+import { useTint } from '../ui/tint';
 import { ServerImage } from './media/server-image';
 
 const TYPE = { sm: 'caption', md: 'label', lg: 'display' } as const;
@@ -16,9 +16,7 @@ interface AvatarProps {
 
 /** A student's photo, over initials that show until it has come. */
 export function Avatar({ person, size = 'md' }: AvatarProps) {
-  const choices = tints[useScheme()];
-  const place = Number.parseInt(person?.id.slice(-4) ?? '0', 16) % choices.length;
-  const { ground, ink } = choices[place] ?? choices[0];
+  const { ground, ink } = useTint(person?.id);
   const initials = initialsOf(person?.displayName ?? '');
   const side = sizes.avatar[size];
 

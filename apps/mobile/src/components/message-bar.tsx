@@ -1,6 +1,6 @@
 import { isBlank } from '@coursemate/contract';
 import { radius, size, space, typography } from '@coursemate/design';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { IconButton } from '../ui/button';
 import { FieldError } from '../ui/field-error';
 import { SendHorizontal } from '../ui/glyphs';
@@ -23,14 +23,18 @@ interface MessageBarProps {
   disabled?: boolean;
   busy?: boolean;
   error?: string;
+  /** Buttons between the field and Send. */
+  tools?: ReactNode;
+  /** What will go with the text, which may then be empty. */
+  attachments?: ReactNode;
 }
 
 /** The field and Send button at the foot of a conversation or a post. */
 export function MessageBar(props: MessageBarProps) {
-  const { label, text, max, onChange, onSend, busy, error } = props;
+  const { label, text, max, onChange, onSend, busy, error, tools, attachments } = props;
   const styles = useStyles();
   const input = useRef<InputHandle>(null);
-  const disabled = props.disabled === true || isBlank(text);
+  const disabled = props.disabled === true || (isBlank(text) && !attachments);
 
   function send() {
     if (disabled || busy) return;
@@ -41,6 +45,7 @@ export function MessageBar(props: MessageBarProps) {
 
   return (
     <Stack gap="xs" style={styles.bar}>
+      {attachments}
       <FieldError message={error} />
       {text.length > max * NEARLY_FULL && <LengthCounter text={text} max={max} />}
       <Inline gap="sm" style={styles.row}>
@@ -58,6 +63,7 @@ export function MessageBar(props: MessageBarProps) {
           }}
           style={styles.input}
         />
+        {tools}
         <IconButton
           filled
           glyph={SendHorizontal}

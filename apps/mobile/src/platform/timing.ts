@@ -1,4 +1,4 @@
-import { HEARTBEAT_SECONDS } from '@coursemate/contract';
+import { HEARTBEAT_SECONDS, TYPING_SECONDS } from '@coursemate/contract';
 
 /** In milliseconds, and patient enough for a 2G link. */
 export const TIMING = {
@@ -8,6 +8,7 @@ export const TIMING = {
   firstRetry: 1000,
   longestRetry: 30_000,
   typingPause: 300,
+  typingRepeat: TYPING_SECONDS * 1000,
 };
 export type Timing = typeof TIMING;
 

@@ -1,7 +1,7 @@
-import { CLOSE_CODES, type SendFrame, type ServerEvent } from '@coursemate/contract';
+import { CLOSE_CODES, type ServerEvent } from '@coursemate/contract';
 import { reaction } from 'mobx';
 import type { Credentials } from '../platform/http';
-import type { ChatTransport } from '../platform/transport/chat-transport';
+import type { ChatFrame, ChatTransport } from '../platform/transport/chat-transport';
 import { makeStore } from './shared/make-store';
 import type { Scope } from './shared/scope';
 
@@ -46,7 +46,7 @@ export class Link {
     this.up = false;
   }
 
-  send(frame: SendFrame): void {
+  send(frame: ChatFrame): void {
     this.transport?.send(frame);
   }
 

@@ -10,6 +10,18 @@ export function eventually<Result>(check: () => Result | Promise<Result>): Promi
 export const texts = ({ rows }: ConversationModel) => rows.map(({ text }) => text);
 export const states = ({ rows }: ConversationModel) => rows.map(({ state }) => state);
 
+/** Every message that the server holds, oldest first. */
+export async function historyOf({ api }: Student, id: string) {
+  const messages = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api.listMessages({ params: { id }, query: { cursor } });
+    messages.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return messages.reverse();
+}
+
 /** A real server for one test file, and ways to put phones on it. */
 export async function openCampus() {
   const server = await startTestServer({ RATE_LIMIT_SCALE: '100' });
@@ -51,17 +63,7 @@ export async function openCampus() {
           await bola.api.sendMessage({ params: { id }, body });
         }
       },
-      /** Every message that the server holds, oldest first. */
-      async onServer() {
-        const messages = [];
-        let cursor: string | undefined;
-        do {
-          const page = await ada.api.listMessages({ params: { id }, query: { cursor } });
-          messages.push(...page.items);
-          cursor = page.nextCursor ?? undefined;
-        } while (cursor);
-        return messages.reverse();
-      },
+      onServer: () => historyOf(ada, id),
     };
   }
 

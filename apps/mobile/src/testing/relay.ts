@@ -1,11 +1,11 @@
-import type { SendFrame, ServerEvent } from '@coursemate/contract';
+import type { ServerEvent } from '@coursemate/contract';
 import type { Timing } from '../platform/timing';
-import type { TransportOwner } from '../platform/transport/chat-transport';
+import type { ChatFrame, TransportOwner } from '../platform/transport/chat-transport';
 import { MemoryTransport } from '../platform/transport/memory-transport';
 import { SocketTransport } from '../platform/transport/socket-transport';
 
 /** Given each frame and the way to deliver it, which it may do late, twice or never. */
-export type Meddler = (frame: SendFrame | ServerEvent, deliver: () => void) => void;
+export type Meddler = (frame: ChatFrame | ServerEvent, deliver: () => void) => void;
 
 export const deliverAll: Meddler = (_, deliver) => deliver();
 

@@ -69,9 +69,12 @@ interface PhotoProps {
   label: string;
   width: number;
   onOpen: () => void;
+  onLongPress?: () => void;
 }
 
-const Photo = observer(function Photo({ photo, label, width, onOpen }: PhotoProps) {
+/** A preview that opens on a tap, or first offers to load if it was held back. */
+export const Photo = observer(function Photo(props: PhotoProps) {
+  const { photo, label, width, onOpen, onLongPress } = props;
   const image = useServerImage(photo.previewUrl);
   const cost = fileSize(photo.previewBytes ?? photo.sizeBytes);
   const held = image.isHeldBack ? { glyph: Download, label: `Load photo · ${cost}` } : undefined;
@@ -80,6 +83,7 @@ const Photo = observer(function Photo({ photo, label, width, onOpen }: PhotoProp
     <Touchable
       aria-label={offer ? `${offer.label}. ${label}` : label}
       onPress={offer ? image.fetch : onOpen}
+      onLongPress={onLongPress}
       style={[styles.photo, { width }]}
       pressedStyle={styles.pressed}
     >

@@ -1,99 +1,96 @@
 import { radius, space } from '@coursemate/design';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { observer } from 'mobx-react-lite';
+import { Platform, Pressable, View } from 'react-native';
 import { clockTime } from '../../components/time';
 import type { ConversationModel, MessageRow } from '../../stores/app';
-import { Button } from '../../ui/button';
 import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
+import { useTint } from '../../ui/tint';
+import { BubblePhoto, usePhotoWidth } from './bubble-photo';
 import { DeliveryMark } from './delivery-mark';
+import { senderName } from './wording';
 
 interface BubbleProps {
   conversation: ConversationModel;
   row: MessageRow;
-  /** The name of the day, on its first message. */
-  day: string | undefined;
-  /** The first of several in a row from one side. */
+  /** The first of several in a row from one student. */
   startsRun: boolean;
+  /** For a sent message of mine. */
+  onDelete: (() => void) | undefined;
 }
 
-export const Bubble = memo(function Bubble({ conversation, row, day, startsRun }: BubbleProps) {
-  const styles = useStyles();
-  const { mine, text, sentAt, state, failure } = row;
+const DELETE_ACTION = [{ name: 'longpress', label: 'Delete message' }];
 
+export const Bubble = observer(function Bubble(props: BubbleProps) {
+  const { conversation, row, startsRun, onDelete } = props;
+  const { mine, text, senderId, hasPhoto, sentAt } = row;
+  const styles = useStyles();
+  const { ink } = useTint(senderId ?? undefined);
+  const photoWidth = usePhotoWidth();
+  const sender = conversation.group && !mine ? senderName(conversation, senderId) : undefined;
+  const theirLabel = sender ? `From ${sender}` : 'To you';
+
+  const Box = onDelete ? Pressable : View;
   return (
-    <View style={[styles.line, startsRun && styles.spaced]}>
-      {day && (
-        <Text variant="caption" color="textMuted" role="heading" centered style={styles.day}>
-          {day}
+    <Box
+      role="article"
+      aria-label={mine ? 'From you' : theirLabel}
+      {...(onDelete && { onLongPress: onDelete, accessible: false, tabIndex: -1 })}
+      style={[
+        styles.bubble,
+        hasPhoto && { width: photoWidth + 2 * space.xs },
+        mine ? styles.mine : styles.theirs,
+        startsRun && (mine ? styles.myFirst : styles.theirFirst),
+      ]}
+    >
+      {sender && startsRun && (
+        <Text variant="detail" numberOfLines={1} style={[styles.sender, { color: ink }]}>
+          {sender}
         </Text>
       )}
-      <View
-        role="article"
-        aria-label={mine ? 'From you' : 'To you'}
-        style={[
-          styles.bubble,
-          mine ? styles.mine : styles.theirs,
-          startsRun && (mine ? styles.myFirst : styles.theirFirst),
-        ]}
-      >
-        <Text selectable style={styles.text}>
-          {text}
-        </Text>
+      {hasPhoto && <BubblePhoto conversation={conversation} row={row} onLongPress={onDelete} />}
+      <View style={styles.words}>
+        {text !== '' && (
+          // On a phone, selecting would take the long press.
+          <Text selectable={!onDelete || Platform.OS === 'web'} style={styles.text}>
+            {text}
+          </Text>
+        )}
         <Inline gap="xs">
-          <Text variant="caption" color="textMuted">
+          <Text
+            variant="caption"
+            color="textMuted"
+            {...(onDelete && {
+              accessibilityActions: DELETE_ACTION,
+              onAccessibilityAction: onDelete,
+            })}
+          >
             {clockTime(sentAt)}
           </Text>
           <DeliveryMark row={row} />
         </Inline>
       </View>
-      {state === 'failed' && (
-        <View style={styles.failure}>
-          <Text variant="detail" color="danger" role="alert" style={styles.reason}>
-            Not sent. {failure}
-          </Text>
-          <Inline>
-            <Button
-              kind="plain"
-              compact
-              label="Discard"
-              onPress={() => conversation.discard(row)}
-            />
-            <Button
-              kind="plain"
-              compact
-              label="Send again"
-              onPress={() => conversation.retry(row)}
-            />
-          </Inline>
-        </View>
-      )}
-    </View>
+    </Box>
   );
 });
 
 const useStyles = themed((colors) => ({
-  line: { paddingHorizontal: space.md, paddingTop: space.xs },
-  spaced: { paddingTop: space.md },
-  day: { paddingTop: space.sm, paddingBottom: space.md },
+  bubble: { maxWidth: '84%', flexShrink: 1, padding: space.xs, borderRadius: radius.lg },
+  sender: { fontWeight: '600', paddingHorizontal: space.sm, paddingVertical: space.xxs },
   // The time sits beside a short message, and wraps beneath a long one.
-  bubble: {
-    maxWidth: '84%',
+  words: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     columnGap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.lg,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
   },
   text: { flexGrow: 1 },
-  mine: { alignSelf: 'flex-end', backgroundColor: colors.ownBubble },
-  theirs: { alignSelf: 'flex-start', backgroundColor: colors.raised },
+  mine: { backgroundColor: colors.ownBubble, cursor: 'auto' },
+  theirs: { backgroundColor: colors.raised },
   myFirst: { borderTopRightRadius: space.xs },
   theirFirst: { borderTopLeftRadius: space.xs },
-  reason: { maxWidth: '84%', textAlign: 'right' },
-  failure: { alignItems: 'flex-end', paddingTop: space.xs },
 }));

@@ -2,8 +2,8 @@ import { size, space } from '@coursemate/design';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { useAccount } from '../../components/app-context';
-import { Identity } from '../../components/identity';
 import { List } from '../../components/list';
+import { PushOffer } from '../../components/push-offer';
 import { useNavigator } from '../../components/routes';
 import { Screen } from '../../components/screen';
 import { tickingNow } from '../../components/ticking-now';
@@ -11,12 +11,15 @@ import { timeOrDay } from '../../components/time';
 import type { ConversationModel } from '../../stores/app';
 import { CountBadge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
-import { MessageCircle, SquarePen } from '../../ui/glyphs';
+import { ImageIcon, MessageCircle, SquarePen } from '../../ui/glyphs';
+import { Icon } from '../../ui/icon';
 import { Inline } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { ChatIdentity } from './chat-identity';
 import { DeliveryMark } from './delivery-mark';
+import { previewOf, typingLine } from './wording';
 
 export const ChatsScreen = observer(function ChatsScreen() {
   const { chat } = useAccount();
@@ -30,6 +33,7 @@ export const ChatsScreen = observer(function ChatsScreen() {
       offlineNote="Messages will go when you are back online."
       actions={<IconButton glyph={SquarePen} label="New chat" onPress={newChat} />}
     >
+      {chat.conversations.length > 0 && <PushOffer />}
       <List
         source={chat}
         items={chat.conversations}
@@ -37,7 +41,7 @@ export const ChatsScreen = observer(function ChatsScreen() {
         empty={{
           glyph: MessageCircle,
           title: 'No chats yet',
-          message: 'You can chat with any student that you are connected with.',
+          message: 'You can chat with any student that you are connected with, and in your groups.',
           action: { label: 'Start a chat', onPress: newChat },
         }}
       />
@@ -45,15 +49,13 @@ export const ChatsScreen = observer(function ChatsScreen() {
   );
 });
 
-/** More than a line can show, and no more: a message may be thousands of characters. */
-const PREVIEW_LENGTH = 200;
-
 const ChatRow = observer(function ChatRow({ conversation }: { conversation: ConversationModel }) {
   const styles = useStyles();
   const navigation = useNavigator();
-  const { id, peer, lastRow, unreadCount } = conversation;
-  if (!lastRow) return null;
+  const { id, lastRow, unreadCount } = conversation;
+  const typing = typingLine(conversation);
   const isUnread = unreadCount > 0;
+  const quiet = isUnread ? 'text' : 'textMuted';
 
   return (
     <Touchable
@@ -61,23 +63,26 @@ const ChatRow = observer(function ChatRow({ conversation }: { conversation: Conv
       onPress={() => navigation.navigate('Conversation', { id })}
       style={styles.row}
     >
-      <Identity
-        person={peer?.summary ?? null}
+      <ChatIdentity
+        conversation={conversation}
         aside={
-          <Text variant="caption" color={isUnread ? 'attentionText' : 'textMuted'}>
-            {timeOrDay(lastRow.sentAt, tickingNow())}
-          </Text>
+          lastRow && (
+            <Text variant="caption" color={isUnread ? 'attentionText' : 'textMuted'}>
+              {timeOrDay(lastRow.sentAt, tickingNow())}
+            </Text>
+          )
         }
       >
         <Inline gap="xs">
-          <DeliveryMark row={lastRow} />
+          {lastRow && !typing && <DeliveryMark row={lastRow} />}
+          {lastRow?.hasPhoto && !typing && <Icon glyph={ImageIcon} size="sm" color="textMuted" />}
           <Text
             variant="detail"
-            color={isUnread ? 'text' : 'textMuted'}
+            color={typing ? 'action' : quiet}
             numberOfLines={1}
             style={styles.preview}
           >
-            {lastRow.text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
+            {typing ?? previewOf(conversation)}
           </Text>
           {isUnread && (
             <View accessible role="img" aria-label={`${unreadCount} unread`}>
@@ -85,7 +90,7 @@ const ChatRow = observer(function ChatRow({ conversation }: { conversation: Conv
             </View>
           )}
         </Inline>
-      </Identity>
+      </ChatIdentity>
     </Touchable>
   );
 });

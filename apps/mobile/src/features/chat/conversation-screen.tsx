@@ -1,41 +1,34 @@
 import { radius, size } from '@coursemate/design';
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../components/app-context';
-import { Identity, nameOf } from '../../components/identity';
-import { NotReady } from '../../components/not-ready';
 import { useNavigator, type ScreenProps } from '../../components/routes';
 import { Screen } from '../../components/screen';
-import { useLoad } from '../../components/use-load';
 import type { ConversationModel } from '../../stores/app';
 import { Lock } from '../../ui/glyphs';
 import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { ChatIdentity } from './chat-identity';
 import { Composer } from './composer';
 import { Messages } from './messages';
+import { MissingChat } from './missing-chat';
+import { titleOf, typingLine } from './wording';
 
 export const ConversationScreen = observer(function ConversationScreen({
   route,
 }: ScreenProps<'Conversation'>) {
   const { id } = route.params;
   const conversation = useAccount().chat.get(id);
-  return conversation ? <Conversation key={id} conversation={conversation} /> : <Unknown id={id} />;
-});
-
-/** A link led here before the list of chats knew of this one. */
-function Unknown({ id }: { id: string }) {
-  const { chat } = useAccount();
-  const lookup = useMemo(() => chat.lookUp(id), [chat, id]);
-  useLoad(lookup);
-  return (
-    <Screen title="Chat">
-      <NotReady source={lookup} />
-    </Screen>
+  return conversation ? (
+    <Conversation key={id} conversation={conversation} />
+  ) : (
+    <MissingChat id={id} />
   );
-}
+});
 
 const Conversation = observer(function Conversation({
   conversation,
@@ -43,32 +36,22 @@ const Conversation = observer(function Conversation({
   conversation: ConversationModel;
 }) {
   const styles = useStyles();
-  const navigation = useNavigator();
-  const { peer, canSend } = conversation;
-  const person = peer?.summary ?? null;
+  const { peer, group, canSend, isClosed } = conversation;
   useFocusEffect(useCallback(() => conversation.view(), [conversation]));
 
   return (
     <Screen
-      title={nameOf(person)}
-      heading={
-        peer ? (
-          <Touchable
-            role="link"
-            onPress={() => navigation.push('Profile', { id: peer.id })}
-            style={styles.peer}
-          >
-            <Identity small person={person} />
-          </Touchable>
-        ) : undefined
-      }
+      title={titleOf(conversation)}
+      heading={!isClosed && (peer ?? group) ? <Heading conversation={conversation} /> : undefined}
       offlineNote="Messages will go when you are back online."
       footer={
         canSend ? (
           <Composer conversation={conversation} />
         ) : (
           <Notice glyph={Lock}>
-            You are no longer connected, so you can read this chat but not write in it.
+            {isClosed
+              ? 'You are no longer in this chat. What you could not send stays here for you to copy.'
+              : 'You are no longer connected, so you can read this chat but not write in it.'}
           </Notice>
         )
       }
@@ -80,7 +63,32 @@ const Conversation = observer(function Conversation({
   );
 });
 
+/** Leads to the group or the other student. */
+const Heading = observer(function Heading({ conversation }: { conversation: ConversationModel }) {
+  const navigation = useNavigator();
+  const { peer, group } = conversation;
+  const typing = typingLine(conversation);
+  const line = typing ?? (group && 'Group chat · see the group');
+
+  function open() {
+    if (group) navigation.navigate('Group', { id: group.id }, { pop: true });
+    else if (peer) navigation.push('Profile', { id: peer.id });
+  }
+
+  return (
+    <Touchable role="link" onPress={open} style={useStyles().heading}>
+      <ChatIdentity small conversation={conversation}>
+        {line && (
+          <Text variant="detail" color={typing ? 'action' : 'textMuted'} numberOfLines={1}>
+            {line}
+          </Text>
+        )}
+      </ChatIdentity>
+    </Touchable>
+  );
+});
+
 const useStyles = themed((colors) => ({
-  peer: { flex: 1, flexDirection: 'row', minHeight: size.target, borderRadius: radius.md },
+  heading: { flex: 1, flexDirection: 'row', minHeight: size.target, borderRadius: radius.md },
   wallpaper: { flex: 1, backgroundColor: colors.sunken },
 }));

@@ -1,18 +1,21 @@
 import { space } from '@coursemate/design';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Placed, useViewport } from '../../components/in-view';
 import { MoreToCome } from '../../components/list';
 import { NotReady } from '../../components/not-ready';
 import { tickingNow } from '../../components/ticking-now';
 import { dayName, isSameDay } from '../../components/time';
+import { useCommand } from '../../components/use-command';
 import type { ConversationModel, MessageRow } from '../../stores/app';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { EmptyState } from '../../ui/empty-state';
 import { ScrollBody } from '../../ui/frame';
 import { MessageCircle } from '../../ui/glyphs';
 import { ListCell } from '../../ui/list-cell';
-import { Bubble } from './bubble';
+import { MessageLine } from './message-line';
 
 /** Opens at the newest message, follows arrivals from near there, and holds still for history. */
 const LIKE_A_CHAT = {
@@ -26,9 +29,12 @@ export const Messages = observer(function Messages({
 }: {
   conversation: ConversationModel;
 }) {
-  const { rows, status, hasOlder, loadingOlder, olderError } = conversation;
+  const { rows, status, hasOlder, loadingOlder, olderError, firstUnread } = conversation;
   const list = useRef<FlashListRef<MessageRow>>(null);
   const now = tickingNow();
+  const viewport = useViewport();
+  const { run } = useCommand();
+  const [deleting, setDeleting] = useState<string>();
 
   const newest = rows.at(-1);
   const justWritten = newest?.state === 'sending' ? newest.key : undefined;
@@ -50,36 +56,60 @@ export const Messages = observer(function Messages({
   }
 
   const loadOlder = () => void conversation.loadOlder();
+  function showDivider() {
+    const index = rows.findIndex(({ key }) => key === firstUnread);
+    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
+  }
+
   return (
-    <FlashList
-      ref={list}
-      role="log"
-      aria-label="Messages"
-      tabIndex={0}
-      data={rows}
-      CellRendererComponent={ListCell}
-      keyExtractor={(row) => row.key}
-      maintainVisibleContentPosition={LIKE_A_CHAT}
-      keyboardShouldPersistTaps="handled"
-      onStartReached={loadOlder}
-      onStartReachedThreshold={1}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <MoreToCome busy={loadingOlder} error={olderError} onRetry={loadOlder} />
-      }
-      renderItem={({ item, index }) => {
-        const before = rows[index - 1];
-        const startsDay = before ? !isSameDay(before.sentAt, item.sentAt) : !hasOlder;
-        return (
-          <Bubble
-            conversation={conversation}
-            row={item}
-            day={startsDay ? dayName(item.sentAt, now) : undefined}
-            startsRun={startsDay || before?.mine !== item.mine}
-          />
-        );
-      }}
-    />
+    <>
+      <FlashList
+        ref={list}
+        role="log"
+        aria-label="Messages"
+        tabIndex={0}
+        data={rows}
+        CellRendererComponent={ListCell}
+        keyExtractor={(row) => row.key}
+        maintainVisibleContentPosition={LIKE_A_CHAT}
+        keyboardShouldPersistTaps="handled"
+        {...viewport.listProps}
+        onLoad={showDivider}
+        onStartReached={loadOlder}
+        onStartReachedThreshold={1}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <MoreToCome busy={loadingOlder} error={olderError} onRetry={loadOlder} />
+        }
+        renderItem={({ item, index }) => {
+          const before = rows[index - 1];
+          const startsDay = before ? !isSameDay(before.sentAt, item.sentAt) : !hasOlder;
+          return (
+            <Placed viewport={viewport} place={index}>
+              <MessageLine
+                conversation={conversation}
+                row={item}
+                day={startsDay ? dayName(item.sentAt, now) : undefined}
+                startsUnread={item.key === firstUnread}
+                startsRun={
+                  startsDay || item.key === firstUnread || before?.senderId !== item.senderId
+                }
+                onDelete={setDeleting}
+              />
+            </Placed>
+          );
+        }}
+      />
+      {deleting && (
+        <ConfirmSheet
+          title="Delete this message?"
+          message="It will be removed for everyone in this chat."
+          confirmLabel="Delete for everyone"
+          onConfirm={() => run(() => conversation.delete(deleting))}
+          onClose={() => setDeleting(undefined)}
+        />
+      )}
+    </>
   );
 });
 

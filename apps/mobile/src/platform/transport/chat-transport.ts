@@ -1,5 +1,8 @@
-import type { SendFrame, ServerEvent } from '@coursemate/contract';
+import type { ClientFrame, ServerEvent } from '@coursemate/contract';
 import type { Credentials } from '../http';
+
+/** The rest of `ClientFrame` is the transport's own business. */
+export type ChatFrame = Extract<ClientFrame, { type: 'send' | 'typing' }>;
 
 export interface TransportOwner {
   credentials: Credentials;
@@ -12,7 +15,7 @@ export interface TransportOwner {
 /** A link to the server that keeps reconnecting until it is closed. */
 export interface ChatTransport {
   /** Promises nothing: only an `ack` shows that a frame arrived. */
-  send(frame: SendFrame): void;
+  send(frame: ChatFrame): void;
   /** Tests a link that looks up, and dials again at once if it is not. */
   probe(): void;
   close(): void;

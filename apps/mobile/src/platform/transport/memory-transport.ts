@@ -1,16 +1,16 @@
-import type { SendFrame, ServerEvent } from '@coursemate/contract';
-import type { ChatTransport, TransportOwner } from './chat-transport';
+import type { ServerEvent } from '@coursemate/contract';
+import type { ChatFrame, ChatTransport, TransportOwner } from './chat-transport';
 
 /** In-memory publish and subscribe. Whoever holds it plays the server. */
 export class MemoryTransport implements ChatTransport {
   private owner: TransportOwner | undefined;
-  private readonly subscribers = new Set<(frame: SendFrame) => void>();
+  private readonly subscribers = new Set<(frame: ChatFrame) => void>();
 
   constructor(owner: TransportOwner) {
     this.owner = owner;
   }
 
-  send(frame: SendFrame): void {
+  send(frame: ChatFrame): void {
     for (const subscriber of this.subscribers) subscriber(frame);
   }
 
@@ -21,7 +21,7 @@ export class MemoryTransport implements ChatTransport {
     this.subscribers.clear();
   }
 
-  subscribe(subscriber: (frame: SendFrame) => void): void {
+  subscribe(subscriber: (frame: ChatFrame) => void): void {
     this.subscribers.add(subscriber);
   }
 

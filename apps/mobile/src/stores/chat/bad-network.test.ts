@@ -1,18 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { eventually, openCampus } from '../../testing/campus';
 import { deliverAll } from '../../testing/relay';
+import { seededRandom } from '../../testing/seeded-random';
 
 const { friends } = await openCampus();
 
 const STEPS = 250;
-
-async function seededRandom(seed: number) {
-  const values = await fc.sample(fc.noBias(fc.nat(999)), { seed, numRuns: 5000 });
-  let next = 0;
-  return () => values[next++ % values.length] / 1000;
-}
 
 test.for([1, 2, 3])(
   'through drops, repeats, reordering and restarts, the app ends equal to the server (seed %i)',

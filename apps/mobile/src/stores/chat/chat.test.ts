@@ -56,19 +56,82 @@ test('a gap is filled, and the frame that arrives late changes nothing', async (
 });
 
 test('catching up pages until done, and carries removals', async () => {
-  const { phone, chat, bolaSays, onServer, changes } = await talking();
+  const { bola, id, phone, chat, bolaSays, onServer, changes } = await talking();
   await bolaSays('Removed later');
   await eventually(() => expect(chat().unreadCount).toBe(1));
   phone.goOffline();
-  await bolaSays('One', 'Two');
-  const [removed, one] = await onServer();
-  const page = { messages: [one], removedIds: [removed.id], rev: one.rev, hasMore: true };
-  phone.wire.answer(changes, 200, page);
+  const [removed] = await onServer();
+  await bola.api.deleteMessage({ params: { id, messageId: removed.id } });
+  await bolaSays(...numbered(205));
 
   phone.goOnline();
-  await eventually(() => expect(texts(chat())).toEqual(['One', 'Two']));
-  expect(chat().unreadCount).toBe(2);
+  await eventually(() => expect(texts(chat())).toEqual(numbered(205)));
+  expect(chat().unreadCount).toBe(205);
   expect(phone.wire.count(changes)).toBe(2);
+});
+
+test('a deletion reaches the other student and my other device, with no request', async () => {
+  const { ada, bola, id, chat } = await talking();
+  const [mine, theirs] = [await phoneOf(ada), await phoneOf(bola)];
+  const views = [chat(), await mine.account.chat.find(id), await theirs.account.chat.find(id)];
+  await Promise.all(views.map((view) => view.load()));
+  await chat().send('Stays');
+  await chat().send('Wrong chat');
+  await eventually(() => expect(views[2].unreadCount).toBe(2));
+  await eventually(() => expect(chat().lastRow?.state).toBe('sent'));
+  const before = theirs.wire.calls.length;
+
+  await chat().delete(chat().lastRow!.id!);
+  await eventually(() => expect(views.map(texts)).toEqual([['Stays'], ['Stays'], ['Stays']]));
+  expect(views[2]).toMatchObject({ unreadCount: 1, lastRow: { text: 'Stays' } });
+  expect(theirs.wire.calls.slice(before)).toEqual([]);
+});
+
+test('a slow catch-up cannot bring back a deleted message', async () => {
+  const { bola, id, phone, chat, bolaSays, onServer, changes } = await talking();
+  const late: (() => void)[] = [];
+  phone.meddle = (_, deliver) => late.push(deliver);
+  await bolaSays('Deleted', 'Two');
+  await eventually(() => expect(late).toHaveLength(2));
+  phone.meddle = deliverAll;
+  const held = phone.wire.holdReply(changes);
+  late[1]();
+  await held.answered;
+  late.forEach((deliver) => deliver());
+  await bola.api.deleteMessage({ params: { id, messageId: (await onServer())[0].id } });
+  await eventually(() => expect(chat().thread.history.rev).toBe(3));
+
+  held.release();
+  await chat().load();
+  expect(texts(chat())).toEqual(['Two']);
+});
+
+test('a message that I deleted elsewhere before its acknowledgement came stays deleted', async () => {
+  const { ada, id, phone, chat, onServer } = await talking();
+  phone.meddle = (frame, deliver) => frame.type === 'send' && deliver();
+  await chat().send('Never mind');
+  await eventually(async () => expect(await onServer()).toHaveLength(1));
+  await ada.api.deleteMessage({ params: { id, messageId: (await onServer())[0].id } });
+  phone.meddle = deliverAll;
+  phone.reconnect();
+  await eventually(() => expect(texts(chat())).toEqual([]));
+});
+
+test('the divider stays where reading left off, until I write', async () => {
+  const { chat, bolaSays } = await talking();
+  const divided = () => chat().rows.find(({ key }) => key === chat().firstUnread)?.text;
+  const leave = chat().view();
+  await bolaSays('Read live');
+  await eventually(() => expect(chat().thread.marker.seq).toBe(1));
+  expect(divided()).toBeUndefined();
+  leave();
+
+  await bolaSays('One', 'Two');
+  await eventually(() => expect(chat().unreadCount).toBe(2));
+  chat().view();
+  expect([divided(), chat().unreadCount]).toEqual(['One', 0]);
+  await chat().send('Seen');
+  expect(divided()).toBeUndefined();
 });
 
 test('history pages back to the start, also from a cache that was trimmed', async () => {
@@ -142,17 +205,15 @@ test('my other device shows what I send and clears what I read, never going back
 });
 
 test('a conversation missing from the list goes only when the server answers 404', async () => {
-  const { id, phone, chat, bolaSays } = await talking();
+  const { ada, bola, phone, chat, bolaSays } = await talking();
   await bolaSays('One');
   await eventually(() => expect(phone.shelves()).toContain('history'));
-  const omit = () => phone.wire.answer('GET /conversations', 200, { items: [], nextCursor: null });
-
-  omit();
+  phone.wire.answer('GET /conversations', 200, { items: [], nextCursor: null });
   await phone.account.chat.refresh();
   expect(chat()).toBeDefined();
 
-  omit();
-  phone.wire.answer(`GET /conversations/${id}`, 404, { code: 'not_found', message: 'Not here.' });
+  phone.meddle = () => {};
+  await bola.api.block({ params: { userId: ada.id } });
   await phone.account.chat.refresh();
   expect(chat()).toBeUndefined();
   await eventually(() => expect(phone.shelves()).toEqual(['cache']));

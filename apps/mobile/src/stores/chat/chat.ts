@@ -1,55 +1,49 @@
-import type { Conversation, Message, ServerEvent } from '@coursemate/contract';
-import { compareStructural, observable, reaction, runInAction } from 'mobx';
+import type { Message, ServerEvent } from '@coursemate/contract';
+import { runInAction } from 'mobx';
 import type { Drafts } from '../drafts';
 import type { Link } from '../link';
 import type { People } from '../people';
 import { inBackground, isGone } from '../shared/failures';
 import { Lookup } from '../shared/lookup';
 import { makeStore } from '../shared/make-store';
-import { FROM_CACHE, now, type Moment } from '../shared/moment';
+import { now } from '../shared/moment';
 import type { Scope } from '../shared/scope';
 import { SyncTask, type LoadStatus } from '../shared/sync-task';
-import { ConversationModel } from './conversation';
+import type { ConversationModel } from './conversation';
 import { Outbox } from './outbox';
-import { Thread } from './thread';
-
-interface Saved {
-  summary: Conversation;
-  confirmedReadSeq: number;
-}
+import { Register } from './register';
+import type { Thread } from './thread';
 
 /** All of my conversations, kept in step with the server. */
 export class Chat {
-  private readonly byId = observable.map<string, ConversationModel>({}, { deep: false });
   private readonly fetches = new Map<string, SyncTask>();
-  private readonly disposers = new Map<string, () => void>();
   private listed = false;
   private readonly scope: Scope;
-  private readonly people: People;
-  private readonly drafts: Drafts;
   private readonly outbox: Outbox;
+  private readonly register: Register;
   private readonly compareHeads: SyncTask;
 
   constructor(scope: Scope, link: Link, people: People, drafts: Drafts) {
+    const outbox = new Outbox(scope, link, drafts);
+    const refreshSummary = (id: string) => void this.fetchOne(id);
     this.scope = scope;
-    this.people = people;
-    this.drafts = drafts;
-    this.outbox = new Outbox(scope, link);
+    this.outbox = outbox;
+    this.register = new Register(scope, { link, people, drafts, outbox, refreshSummary });
     this.compareHeads = new SyncTask(scope, () => this.fetchAll());
     makeStore(this);
   }
 
-  /** Those that have a message, the most recently active first. */
+  /** Those that have a message, the most recently active first, and then silent groups. */
   get conversations(): ConversationModel[] {
-    const time = ({ lastRow }: ConversationModel) => Date.parse(lastRow?.sentAt ?? '');
-    return [...this.byId.values()]
-      .filter(({ lastRow }) => lastRow)
+    const time = ({ lastRow }: ConversationModel) => (lastRow ? Date.parse(lastRow.sentAt) : 0);
+    return this.all
+      .filter(({ lastRow, group }) => lastRow ?? group)
       .sort((a, b) => time(b) - time(a));
   }
 
   /** Of `conversations`. */
   get status(): LoadStatus {
-    return this.compareHeads.status(this.listed || this.byId.size > 0);
+    return this.compareHeads.status(this.listed || this.all.length > 0);
   }
 
   get error(): string | undefined {
@@ -58,11 +52,15 @@ export class Chat {
 
   /** For the tab's badge. */
   get unreadTotal(): number {
-    return [...this.byId.values()].reduce((total, { unreadCount }) => total + unreadCount, 0);
+    return this.all.reduce((total, { unreadCount }) => total + unreadCount, 0);
   }
 
   get unsentCount(): number {
     return this.outbox.size;
+  }
+
+  private get all(): ConversationModel[] {
+    return [...this.register.byId.values()];
   }
 
   /** Call when the list shows. It costs nothing once the list has come. */
@@ -75,12 +73,14 @@ export class Chat {
   }
 
   get(id: string): ConversationModel | undefined {
-    return this.byId.get(id);
+    return this.register.byId.get(id);
   }
 
   /** For a link to a conversation that `get` does not know. Rejects with 404 if there is none. */
   async find(id: string): Promise<ConversationModel> {
-    return this.get(id) ?? this.adopt(await this.scope.api.getConversation({ params: { id } }));
+    return (
+      this.get(id) ?? this.register.adopt(await this.scope.api.getConversation({ params: { id } }))
+    );
   }
 
   /** `find`, with a status for a screen to show. */
@@ -92,7 +92,7 @@ export class Chat {
   async openWith(userId: string): Promise<ConversationModel> {
     return (
       this.findWith(userId) ??
-      this.adopt(await this.scope.api.openConversation({ body: { userId } }))
+      this.register.adopt(await this.scope.api.openConversation({ body: { userId } }))
     );
   }
 
@@ -103,20 +103,15 @@ export class Chat {
 
   /** For when a block changes what I may see. Drafts and the outbox stay. */
   forgetCached(): void {
-    for (const id of [...this.byId.keys()]) this.drop(id);
+    for (const { id, isClosed } of this.all) if (!isClosed) this.register.empty(id);
     this.listed = false;
     void this.refresh();
   }
 
+  /** Call once the drafts are restored. */
   async restore(): Promise<void> {
     await this.outbox.restore();
-    const saved = await this.scope.storage.list<Saved>('conversations');
-    runInAction(() => {
-      for (const { summary, confirmedReadSeq } of saved.values()) {
-        const { thread } = this.adopt({ ...summary, readSeq: confirmedReadSeq }, FROM_CACHE);
-        thread.marker.advance(summary.readSeq);
-      }
-    });
+    await this.register.restore();
   }
 
   receive(event: ServerEvent): void {
@@ -124,37 +119,57 @@ export class Chat {
       this.outbox.resend();
       void this.refresh();
     } else if (event.type === 'message') {
-      inBackground(this.deliver(event.conversationId, event.message));
+      this.deliver(event.conversationId, event.message);
     } else if (event.type === 'ack') {
       const { clientId, message } = event;
       const sent = this.outbox.find(clientId);
-      if (sent) inBackground(this.deliver(sent.conversationId, { ...message, clientId }));
+      if (sent) this.deliver(sent.conversationId, { ...message, clientId });
     } else if (event.type === 'refused') {
       const sent = this.outbox.find(event.clientId);
       this.outbox.refuse(event.clientId, event);
-      // A refusal may mean that we are no longer connected.
+      // A refusal may mean that we are no longer connected, or that I have left the group.
       if (sent && !event.retryAt) void this.fetchOne(sent.conversationId);
     } else if (event.type === 'read') {
       this.get(event.conversationId)?.thread.readElsewhere(event.readSeq);
+    } else if (event.type === 'rev') {
+      this.whenOpen(event.conversationId, (thread) => thread?.step(event.rev));
+    } else if (event.type === 'removed') {
+      this.whenOpen(event.conversationId, (thread) => thread?.step(event.rev, event.messageId));
+    } else if (event.type === 'typing') {
+      const conversation = this.get(event.conversationId);
+      conversation?.typing.hear(event.userId);
+      if (conversation?.viewers) void conversation.thread.senders?.lookUp(event.userId);
+    } else if (event.type === 'group') {
+      const known = this.all.find(({ group }) => group?.id === event.groupId);
+      void (known ? this.fetchOne(known.id) : this.refresh());
     }
   }
 
   private findWith(userId: string): ConversationModel | undefined {
-    return [...this.byId.values()].find(({ peer }) => peer?.id === userId);
+    return this.all.find(({ peer }) => peer?.id === userId);
   }
 
-  private async deliver(id: string, message: Message): Promise<void> {
-    if (!this.byId.has(id)) await this.fetchOne(id);
-    const thread = this.get(id)?.thread;
-    await thread?.history.restore();
-    runInAction(() => {
+  private deliver(id: string, message: Message): void {
+    if (message.senderId) this.get(id)?.typing.stop(message.senderId);
+    this.whenOpen(id, (thread) => {
       thread?.receive(message);
       if (message.clientId) this.outbox.remove(message.clientId);
     });
   }
 
+  /** Applies a change once the conversation is known and its cache has been read. */
+  private whenOpen(id: string, apply: (thread: Thread | undefined) => void): void {
+    const open = async () => {
+      if (!this.get(id)) await this.fetchOne(id);
+      const thread = this.get(id)?.thread;
+      await thread?.history.restore();
+      runInAction(() => apply(thread));
+    };
+    inBackground(open());
+  }
+
   private async fetchAll(): Promise<void> {
-    const unlisted = new Set(this.byId.keys());
+    const unlisted = new Set([...this.register.byId.keys(), ...this.outbox.conversationIds]);
     const behind: Thread[] = [];
     let cursor: string | undefined;
     do {
@@ -162,8 +177,9 @@ export class Chat {
       const page = await this.scope.api.listConversations({ query: { cursor } });
       runInAction(() => {
         for (const summary of page.items) {
+          if (this.register.closedSince(summary.id, asOf)) continue;
           const knownRev = this.get(summary.id)?.thread.current.rev ?? summary.rev;
-          const { thread, viewers } = this.adopt(summary, asOf);
+          const { thread, viewers } = this.register.adopt(summary, asOf);
           const isWanted = viewers > 0 || summary.unreadCount > 0 || thread.sync.error;
           if (isWanted || summary.rev > knownRev) behind.push(thread);
           unlisted.delete(summary.id);
@@ -184,57 +200,13 @@ export class Chat {
         const asOf = now();
         try {
           const summary = await this.scope.api.getConversation({ params: { id } });
-          void this.adopt(summary, asOf).thread.sync.run();
+          void this.register.adopt(summary, asOf).thread.sync.run();
         } catch (error) {
           if (!isGone(error)) throw error;
-          this.forget(id);
+          this.register.close(id);
         }
       });
     this.fetches.set(id, task);
     return task.run();
-  }
-
-  private adopt(summary: Conversation, asOf: Moment = now()): ConversationModel {
-    const conversation = this.get(summary.id) ?? this.create(summary, asOf);
-    conversation.thread.update(summary);
-    conversation.peer = summary.peer && this.people.adopt(summary.peer, asOf);
-    return conversation;
-  }
-
-  private create(summary: Conversation, asOf: Moment): ConversationModel {
-    const { scope, outbox } = this;
-    const { id } = summary;
-    const thread = new Thread(scope, summary, {
-      refreshSummary: () => void this.fetchOne(id),
-      forget: () => this.forget(id),
-    });
-    const conversation = new ConversationModel(scope, thread, outbox, this.drafts.message(id));
-    const stopSaving = reaction(
-      (): Saved => ({ summary: thread.current, confirmedReadSeq: thread.marker.confirmedSeq }),
-      (saved) => scope.storage.save('conversations', id, saved),
-      { signal: scope.signal, equals: compareStructural, fireImmediately: asOf !== FROM_CACHE },
-    );
-    // Catching up can bring my own message before its acknowledgement does.
-    const stopSettling = reaction(
-      () => thread.history.messages,
-      (messages) => messages.forEach(({ clientId }) => clientId && outbox.remove(clientId)),
-      { signal: scope.signal },
-    );
-    this.disposers.set(id, () => [stopSaving, stopSettling].forEach((stop) => stop()));
-    this.byId.set(id, conversation);
-    return conversation;
-  }
-
-  private forget(id: string): void {
-    this.drop(id);
-    this.drafts.message(id).clear();
-    for (const { clientId } of this.outbox.for(id)) this.outbox.remove(clientId);
-  }
-
-  private drop(id: string): void {
-    this.disposers.get(id)?.();
-    this.byId.delete(id);
-    this.scope.storage.save('conversations', id, undefined);
-    this.scope.storage.save('history', id, undefined);
   }
 }

@@ -1,8 +1,10 @@
-import type { Message } from '@coursemate/contract';
+import type { Message, Person } from '@coursemate/contract';
 import { runInAction } from 'mobx';
 import { createQueue } from '../../platform/queue';
 import { makeStore } from '../shared/make-store';
+import { FROM_CACHE, now } from '../shared/moment';
 import type { Scope } from '../shared/scope';
+import type { Senders } from './senders';
 
 const CACHED_MESSAGES = 100;
 
@@ -11,6 +13,7 @@ interface Saved {
   rev: number | undefined;
   floor: number;
   cursor: string | undefined;
+  senders?: Person[];
 }
 
 /** An unbroken run of a conversation's newest messages, exact as of the counter `rev`. */
@@ -27,17 +30,31 @@ export class History {
   private readonly inTurn = createQueue();
   private readonly scope: Scope;
   private readonly id: string;
+  private readonly senders: Senders | undefined;
 
-  constructor(scope: Scope, conversationId: string) {
+  /** `senders` is for a group. */
+  constructor(scope: Scope, conversationId: string, senders: Senders | undefined) {
     this.scope = scope;
     this.id = conversationId;
+    this.senders = senders;
     makeStore(this);
+  }
+
+  /** Every message that it held was deleted, and there are older ones. */
+  get isHollow(): boolean {
+    return this.messages.length === 0 && this.floor > 0;
   }
 
   /** Reads the cache, once. Conversations that are left alone are never read at all. */
   restore(): Promise<void> {
     return (this.restored ??= this.scope.storage.get<Saved>('history', this.id).then((saved) => {
-      runInAction(() => Object.assign(this, saved));
+      if (!saved) return;
+      const { senders = [], ...held } = saved;
+      runInAction(() => {
+        this.senders?.adopt(senders, FROM_CACHE);
+        Object.assign(this, held);
+        this.nameSenders(held.messages);
+      });
     }));
   }
 
@@ -49,14 +66,27 @@ export class History {
     else if (message.clientId) this.apply([message], [], this.rev);
   }
 
+  /** Applies a step of the counter that brought no message, if it is the next. */
+  step(rev: number, removedIds: string[]): void {
+    if (this.rev === rev - 1) this.apply([], removedIds, rev);
+  }
+
+  /** For a deletion whose step of the counter is still to come. */
+  remove(messageId: string): void {
+    this.apply([], [messageId], this.rev);
+  }
+
   /** Fetches whatever is missing, up to at least `head`. */
   catchUp(head: () => number): Promise<void> {
     const isBehind = () => this.rev === undefined || this.rev < head();
     return this.inTurn(async () => {
       await this.restore();
       if (this.rev === undefined) await this.fetchPage();
-      let hasMore = isBehind();
-      while (hasMore) hasMore = await this.fetchChanges();
+      do {
+        if (this.isHollow) await this.fetchPage();
+        let hasMore = isBehind();
+        while (hasMore) hasMore = await this.fetchChanges();
+      } while (this.isHollow);
     });
   }
 
@@ -69,8 +99,12 @@ export class History {
 
   private async fetchPage(): Promise<void> {
     const { id, cursor } = this;
+    const asOf = now();
     const page = await this.scope.api.listMessages({ params: { id }, query: { cursor } });
     runInAction(() => {
+      this.senders?.adopt(page.senders, asOf);
+      // My own messages may be here already. The page knows which of them have since been deleted.
+      if (this.rev === undefined) this.messages = this.messages.filter(({ rev }) => rev > page.rev);
       const floor = page.nextCursor === null ? 0 : (page.items.at(-1)?.seq ?? this.floor);
       this.floor = this.rev === undefined ? floor : Math.min(floor, this.floor);
       this.cursor = page.nextCursor ?? undefined;
@@ -80,11 +114,16 @@ export class History {
   }
 
   private async fetchChanges(): Promise<boolean> {
+    const asOf = now();
     const changes = await this.scope.api.listMessageChanges({
       params: { id: this.id },
       query: { since: this.rev ?? 0 },
     });
-    this.apply(changes.messages, changes.removedIds, Math.max(changes.rev, this.rev ?? 0));
+    const rev = this.rev ?? 0;
+    // Live events may have overtaken this reply, and deleted a message that it still holds.
+    const unseen = changes.messages.filter((message) => message.rev > rev);
+    this.senders?.adopt(changes.senders, asOf);
+    this.apply(unseen, changes.removedIds, Math.max(changes.rev, rev));
     return changes.hasMore;
   }
 
@@ -98,16 +137,26 @@ export class History {
       .filter(({ seq }) => seq >= this.floor)
       .sort((a, b) => a.seq - b.seq);
     this.rev = rev;
+    this.nameSenders(changed);
     this.save();
   }
 
+  private nameSenders(messages: Message[]): void {
+    for (const { senderId } of messages)
+      void this.senders?.lookUp(senderId)?.then(() => this.save());
+  }
+
   private save(): void {
+    // A late reply must not bring back the cache of a conversation that has gone.
+    if (this.scope.signal.aborted) return;
     const { messages, rev, floor, cursor } = this;
     const kept = messages.slice(-CACHED_MESSAGES);
+    const senderIds = [...new Set(kept.map(({ senderId }) => senderId))];
+    const senders = senderIds.flatMap((id) => this.senders?.get(id) ?? []);
     const saved: Saved =
       kept.length < messages.length
-        ? { messages: kept, rev, floor: kept[0]?.seq ?? floor, cursor: undefined }
-        : { messages, rev, floor, cursor };
+        ? { messages: kept, senders, rev, floor: kept[0]?.seq ?? floor, cursor: undefined }
+        : { messages, senders, rev, floor, cursor };
     this.scope.storage.save('history', this.id, saved);
   }
 }

@@ -1,25 +1,32 @@
 import type { ErrorBody } from '@coursemate/contract';
 import { observable, runInAction } from 'mobx';
+import type { Drafts } from '../drafts';
 import type { Link } from '../link';
 import { makeStore } from '../shared/make-store';
 import type { Scope } from '../shared/scope';
+import { Photos } from './photos';
 
 export interface Outgoing {
   clientId: string;
   conversationId: string;
   text: string;
+  /** Of its upload, in the conversation's tray. */
+  photoKey?: string;
   /** Its place in the queue. A phone's clock can go backwards, so this is a counter. */
   position: number;
   writtenAt: string;
-  /** Why the server refused it for good. */
+  /** Why it cannot go. */
   failure?: string;
 }
 
 /** However wrong the phone's clock is, a postponed message waits no longer than this. */
 const LONGEST_POSTPONEMENT_MS = 60_000;
 
+const PHOTO_LOST = 'Its photo is no longer on this device.';
+
 /** Messages that the server has not yet committed. */
 export class Outbox {
+  readonly photos: Photos;
   private readonly entries = observable.map<string, Outgoing>({}, { deep: false });
   private readonly uncommitted = new Set<string>();
   /** For each conversation, the one send that awaits an answer, and when to repeat it. */
@@ -31,15 +38,20 @@ export class Outbox {
   private readonly scope: Scope;
   private readonly link: Link;
 
-  constructor(scope: Scope, link: Link) {
+  constructor(scope: Scope, link: Link, drafts: Drafts) {
     this.scope = scope;
     this.link = link;
+    this.photos = new Photos(scope, drafts, (conversationId) => this.sendNext(conversationId));
     makeStore(this);
     scope.signal.addEventListener('abort', () => this.forgetFlights());
   }
 
   get size(): number {
     return this.entries.size;
+  }
+
+  get conversationIds(): string[] {
+    return [...this.byConversation.keys()];
   }
 
   private get byConversation(): Map<string, Outgoing[]> {
@@ -72,14 +84,14 @@ export class Outbox {
   }
 
   /** Shows the message at once, and sends it only when it is safely stored. */
-  async add(conversationId: string, text: string): Promise<void> {
+  async add(conversationId: string, text: string, photoKey?: string): Promise<void> {
     const clientId = this.scope.platform.uuid();
     this.uncommitted.add(clientId);
     try {
       await this.scope.storage.commit(
         'outbox',
         clientId,
-        this.enqueue({ clientId, conversationId, text }),
+        this.enqueue({ clientId, conversationId, text, photoKey }),
       );
     } catch (error) {
       runInAction(() => this.entries.delete(clientId));
@@ -94,6 +106,7 @@ export class Outbox {
   retry(clientId: string): void {
     const entry = this.entries.get(clientId);
     if (entry?.failure === undefined) return;
+    this.photos.of(entry)?.retry();
     this.scope.storage.save('outbox', clientId, this.enqueue(entry));
     this.sendNext(entry.conversationId);
   }
@@ -103,29 +116,37 @@ export class Outbox {
     if (!entry) return;
     this.entries.delete(clientId);
     this.scope.storage.save('outbox', clientId, undefined);
+    const upload = this.photos.of(entry);
+    if (upload) this.photos.trayOf(entry.conversationId).remove(upload);
     this.moveOn(entry);
   }
 
-  refuse(clientId: string, { message, retryAt }: ErrorBody): void {
+  refuse(clientId: string, { code, message, retryAt }: ErrorBody): void {
     const entry = this.entries.get(clientId);
     if (!entry || this.inFlight.get(entry.conversationId)?.clientId !== clientId) return;
     if (retryAt) {
       const wait = Math.min(Date.parse(retryAt) - Date.now(), LONGEST_POSTPONEMENT_MS);
       return this.repeatAfter(entry, Math.max(wait, this.scope.platform.timing.firstRetry));
     }
-    const failed = { ...entry, failure: message };
-    this.entries.set(clientId, failed);
-    this.scope.storage.save('outbox', clientId, failed);
-    this.moveOn(entry);
+    // It did arrive, and I have since deleted it on another device.
+    if (code === 'conflict') return this.remove(clientId);
+    this.fail(entry, message);
   }
 
   /** On a new connection. The server drops whatever it already has. */
   resend(): void {
     this.forgetFlights();
-    for (const conversationId of this.byConversation.keys()) this.sendNext(conversationId);
+    for (const conversationId of this.conversationIds) this.sendNext(conversationId);
   }
 
-  private enqueue(message: Pick<Outgoing, 'clientId' | 'conversationId' | 'text'>): Outgoing {
+  private fail(entry: Outgoing, failure: string): void {
+    const failed = { ...entry, failure };
+    this.entries.set(entry.clientId, failed);
+    this.scope.storage.save('outbox', entry.clientId, failed);
+    this.moveOn(entry);
+  }
+
+  private enqueue(message: Omit<Outgoing, 'position' | 'writtenAt'>): Outgoing {
     const position = ++this.lastPosition;
     const entry = { ...message, position, writtenAt: new Date().toISOString(), failure: undefined };
     this.entries.set(entry.clientId, entry);
@@ -136,8 +157,14 @@ export class Outbox {
     if (!this.link.up || this.inFlight.has(conversationId)) return;
     const entry = this.for(conversationId).find(({ failure }) => failure === undefined);
     if (!entry || this.uncommitted.has(entry.clientId)) return;
+    const { clientId, text, photoKey } = entry;
+    const photo = this.photos.of(entry)?.record;
+    if (photoKey && !photo) return this.fail(entry, PHOTO_LOST);
+    if (photo?.failure) return this.fail(entry, photo.failure);
+    // What was written after a photo waits for it.
+    if (photo && !photo.media) return;
     this.repeatAfter(entry, this.scope.platform.timing.socketReply);
-    this.link.send({ type: 'send', conversationId, clientId: entry.clientId, text: entry.text });
+    this.link.send({ type: 'send', conversationId, clientId, text, mediaId: photo?.media?.id });
   }
 
   private repeatAfter(entry: Outgoing, wait: number): void {

@@ -5,6 +5,7 @@ import type { Scope } from '../shared/scope';
 import { SyncTask } from '../shared/sync-task';
 import { History } from './history';
 import { ReadMarker } from './read-marker';
+import type { Senders } from './senders';
 
 interface Owner {
   refreshSummary(): void;
@@ -20,17 +21,20 @@ export class Thread {
   readonly history: History;
   readonly marker: ReadMarker;
   readonly sync: SyncTask;
+  /** In a group. */
+  readonly senders: Senders | undefined;
   /** The highest counter that anything has mentioned. */
   private head: number;
   private readonly userId: string;
   private readonly owner: Owner;
 
-  constructor(scope: Scope, summary: Conversation, owner: Owner) {
+  constructor(scope: Scope, summary: Conversation, senders: Senders, owner: Owner) {
     this.summary = summary;
     this.head = summary.rev;
     this.userId = scope.userId;
     this.owner = owner;
-    this.history = new History(scope, summary.id);
+    this.senders = summary.kind === 'group' ? senders : undefined;
+    this.history = new History(scope, summary.id, this.senders);
     this.marker = new ReadMarker(scope, summary.id);
     this.sync = new SyncTask(scope, () => this.catchUp());
     makeStore(this);
@@ -60,7 +64,8 @@ export class Thread {
   get current(): Conversation {
     const { lastMessage, unreadCount, summary } = this;
     const rev = Math.max(summary.rev, this.history.rev ?? 0);
-    return { ...summary, lastMessage, unreadCount, rev, readSeq: this.marker.seq };
+    const lastSender = this.senders?.get(lastMessage?.senderId ?? null) ?? undefined;
+    return { ...summary, lastMessage, lastSender, unreadCount, rev, readSeq: this.marker.seq };
   }
 
   private get historyIsCurrent(): boolean {
@@ -81,14 +86,25 @@ export class Thread {
   /** Call after `history.restore()`. */
   receive(message: Message): void {
     this.history.receive(message);
-    this.head = Math.max(this.head, message.rev);
-    if (this.head > (this.history.rev ?? -1)) void this.sync.run();
+    this.reach(message.rev);
+  }
+
+  /** A deletion, or a message that I may not see. Call after `history.restore()`. */
+  step(rev: number, removedId?: string): void {
+    this.history.step(rev, removedId ? [removedId] : []);
+    if (removedId && this.history.rev === rev) this.recount();
+    this.reach(rev);
   }
 
   readElsewhere(seq: number): void {
     const moved = seq > this.marker.seq;
     this.marker.confirm(seq);
     if (moved && this.unreadCount > 0) this.recount();
+  }
+
+  private reach(rev: number): void {
+    this.head = Math.max(this.head, rev);
+    if (this.head > (this.history.rev ?? -1) || this.history.isHollow) void this.sync.run();
   }
 
   private async catchUp(): Promise<void> {

@@ -6,11 +6,11 @@ import { SyncTask, type LoadStatus } from './sync-task';
 
 /** Finds the model that a link names, which no list may have brought yet. */
 export class Lookup<Model> {
+  /** The server answered that there is no such thing. */
+  isGone = false;
   private held: Model | undefined;
   private asOf = now();
   private readonly scope: Scope;
-  /** The server answered that there is no such thing. */
-  isGone = false;
   private readonly task: SyncTask;
 
   constructor(
@@ -25,9 +25,9 @@ export class Lookup<Model> {
       const asOf = now();
       if (restore && this.value === undefined) this.hold(await restore(), asOf);
       try {
-        this.hold(await fetch(), asOf);
+        this.settle(await fetch(), asOf);
       } catch (error) {
-        if (isGone(error)) this.hold(undefined, asOf);
+        if (isGone(error)) this.settle(undefined, asOf);
         throw error;
       }
     });
@@ -51,9 +51,9 @@ export class Lookup<Model> {
     return this.task.run();
   }
 
-  private settle(value: Model | undefined): void {
-    this.value = value;
-    this.isGone = value === undefined;
+  private settle(model: Model | undefined, asOf: Moment): void {
+    this.hold(model, asOf);
+    this.isGone = model === undefined;
   }
 
   private hold(model: Model | undefined, asOf: Moment): void {

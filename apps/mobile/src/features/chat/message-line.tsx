@@ -1,0 +1,113 @@
+import { size, space } from '@coursemate/design';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { Avatar } from '../../components/avatar';
+import type { ConversationModel, MessageRow } from '../../stores/app';
+import { Button, IconButton } from '../../ui/button';
+import { Trash } from '../../ui/glyphs';
+import { Inline } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { themed } from '../../ui/theme';
+import { Bubble } from './bubble';
+
+interface MessageLineProps {
+  conversation: ConversationModel;
+  row: MessageRow;
+  /** The name of the day, on its first message. */
+  day: string | undefined;
+  startsUnread: boolean;
+  startsRun: boolean;
+  onDelete: (messageId: string) => void;
+}
+
+/** A bubble, with the dividers above it, its sender beside it and its failure beneath. */
+export const MessageLine = observer(function MessageLine(props: MessageLineProps) {
+  const { conversation, row, day, startsUnread, startsRun } = props;
+  const { id, mine, senderId, state } = row;
+  const styles = useStyles();
+  const [isHovered, setHovered] = useState(false);
+  const onDelete = mine && id ? () => props.onDelete(id) : undefined;
+
+  return (
+    <View style={[styles.line, startsRun && styles.spaced]}>
+      {day && (
+        <Text variant="caption" color="textMuted" role="heading" centered style={styles.day}>
+          {day}
+        </Text>
+      )}
+      {startsUnread && (
+        <Inline gap="sm" style={styles.unread}>
+          <View style={styles.rule} />
+          <Text variant="caption" color="attentionText" role="heading">
+            Unread messages
+          </Text>
+          <View style={styles.rule} />
+        </Inline>
+      )}
+      <View
+        style={[styles.side, mine && styles.mySide]}
+        onPointerEnter={({ nativeEvent }) => setHovered(nativeEvent.pointerType === 'mouse')}
+        onPointerLeave={() => setHovered(false)}
+      >
+        {conversation.group && !mine && (
+          <View style={styles.avatar}>
+            {startsRun && <Avatar size="sm" person={conversation.senderOf(senderId) ?? null} />}
+          </View>
+        )}
+        <Bubble conversation={conversation} row={row} startsRun={startsRun} onDelete={onDelete} />
+        {onDelete && Platform.OS === 'web' && <DeleteButton shows={isHovered} onPress={onDelete} />}
+      </View>
+      {state === 'failed' && <Failure conversation={conversation} row={row} />}
+    </View>
+  );
+});
+
+/** For a mouse or a keyboard, which have no long press. */
+function DeleteButton({ shows, onPress }: { shows: boolean; onPress: () => void }) {
+  const styles = useStyles();
+  const [hasFocus, setFocus] = useState(false);
+  return (
+    <View
+      onFocus={() => setFocus(true)}
+      onBlur={() => setFocus(false)}
+      style={[styles.delete, !shows && !hasFocus && styles.unseen]}
+    >
+      <IconButton quiet glyph={Trash} label="Delete message" onPress={onPress} />
+    </View>
+  );
+}
+
+const Failure = observer(function Failure(props: Pick<MessageLineProps, 'conversation' | 'row'>) {
+  const { conversation, row } = props;
+  const styles = useStyles();
+  return (
+    <View style={styles.failure}>
+      <Text variant="detail" color="danger" role="alert" style={styles.reason}>
+        Not sent. {conversation.isClosed ? null : row.failure}
+      </Text>
+      <Inline>
+        <Button kind="plain" compact label="Discard" onPress={() => conversation.discard(row)} />
+        {!conversation.isClosed && (
+          <Button kind="plain" compact label="Send again" onPress={() => conversation.retry(row)} />
+        )}
+      </Inline>
+    </View>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  line: { paddingHorizontal: space.md, paddingTop: space.xs },
+  spaced: { paddingTop: space.md },
+  day: { paddingTop: space.sm, paddingBottom: space.md },
+  unread: { paddingBottom: space.md },
+  rule: { flex: 1, height: size.stroke.rule, backgroundColor: colors.attention },
+  side: { flexDirection: 'row', alignItems: 'flex-start' },
+  mySide: { flexDirection: 'row-reverse' },
+  avatar: { width: size.avatar.sm, marginRight: space.sm },
+  // It has no height, so that it cannot stretch a line.
+  delete: { height: 0, alignSelf: 'center', justifyContent: 'center' },
+  unseen: { opacity: 0, pointerEvents: 'none' },
+  reason: { maxWidth: '84%', textAlign: 'right' },
+  failure: { alignItems: 'flex-end', paddingTop: space.xs },
+}));

@@ -1,0 +1,49 @@
+import { reaction } from 'mobx';
+import type { Drafts } from '../drafts';
+import type { Scope } from '../shared/scope';
+import { Tray } from '../uploads/tray';
+import type { Upload } from '../uploads/upload';
+
+const MOST_WAITING = 10;
+
+/** A tray for each conversation, holding its photos from the picker until the server has them. */
+export class Photos {
+  private readonly trays = new Map<string, Tray>();
+  private readonly scope: Scope;
+  private readonly drafts: Drafts;
+  private readonly onChange: (conversationId: string) => void;
+
+  constructor(scope: Scope, drafts: Drafts, onChange: (conversationId: string) => void) {
+    this.scope = scope;
+    this.drafts = drafts;
+    this.onChange = onChange;
+  }
+
+  trayOf(conversationId: string): Tray {
+    return this.trays.get(conversationId) ?? this.open(conversationId);
+  }
+
+  of(entry: { conversationId: string; photoKey?: string }): Upload | undefined {
+    if (entry.photoKey === undefined) return undefined;
+    return this.trayOf(entry.conversationId).items.find(
+      ({ record }) => record.key === entry.photoKey,
+    );
+  }
+
+  private open(conversationId: string): Tray {
+    const tray = new Tray(this.scope, this.drafts, {
+      name: `message/${conversationId}`,
+      purpose: 'message',
+      most: MOST_WAITING,
+      whenFull: `Up to ${MOST_WAITING} photos can wait to be sent. Add more once these have gone.`,
+    });
+    this.trays.set(conversationId, tray);
+    tray.open();
+    reaction(
+      () => tray.items.map(({ state }) => state).join(),
+      () => this.onChange(conversationId),
+      { signal: this.scope.signal },
+    );
+    return tray;
+  }
+}
