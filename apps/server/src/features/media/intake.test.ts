@@ -131,7 +131,7 @@ describe('a photo', () => {
   });
 
   test('that moves keeps its frames, behind a still preview', async () => {
-    const item = await upload(student, await gif());
+    const item = await upload(student, Buffer.concat([await gif(), Buffer.alloc(200)]));
     const frames = async (url) => (await sharp(await fetchBytes(url)).metadata()).pages ?? 1;
     expect([
       item.width,
@@ -179,6 +179,17 @@ describe('a video', () => {
     expect(await track.getRotation()).toBe(90);
   });
 
+  test('that was trimmed loses the part that was cut, and is measured without it', async () => {
+    const bytes = await silentVideo({ seconds: 90 });
+    const header = bytes.indexOf('mvhd') + 4;
+    bytes.writeUInt32BE(3 * bytes.readUInt32BE(header + 12), header + 16);
+    const item = await upload(student, bytes);
+    expect([item.durationSeconds, item.sizeBytes < bytes.length / 10]).toEqual([
+      expect.closeTo(3, 0),
+      true,
+    ]);
+  });
+
   test('may run to 60.5 seconds, and is refused past that or past 100 MB', async () => {
     expect((await upload(student, await silentVideo({ seconds: 60.5 }))).durationSeconds).toBe(
       60.5,
@@ -224,6 +235,19 @@ describe.runIf(spawnSync('ffmpeg', ['-version']).status === 0)('with ffmpeg, a v
       width: 480,
       height: 854,
     });
+  });
+
+  test.each([
+    ['opus.webm', '-c:v libvpx -c:a libopus'],
+    ['vp9.mp4', '-c:v libvpx-vp9 -pix_fmt yuv420p -c:a aac'],
+    ['late.mkv', '-pix_fmt yuv420p -c:a aac -output_ts_offset 100'],
+    ['fragments.mp4', '-pix_fmt yuv420p -g 5 -movflags frag_keyframe'],
+  ])('as %s is taken, at its true length', async (name, codecs) => {
+    const item = await upload(
+      student,
+      await film(name, `-f lavfi -i testsrc=size=64x48:duration=1 ${SOUND} ${codecs}`),
+    );
+    expect(item.durationSeconds).toBeCloseTo(1, 0);
   });
 
   test('with no picture, or in a dead format, is refused with the cause', async () => {

@@ -77,6 +77,23 @@ test('cancelling removes what had arrived', async () => {
   expect([await statusOf(upload.offset()), await filesOf(upload)]).toEqual([404, []]);
 });
 
+test('a cancel that races the finish ends in whole media or in nothing', async () => {
+  const bytes = await photo();
+  for (let round = 0; round < 6; round++) {
+    const upload = await startResumable(student, bytes.length);
+    await upload.append(0, bytes);
+    const calls = [upload.finish, () => student.api.cancelUpload({ params: upload.params })];
+    const statuses = await Promise.all(
+      (round % 2 ? calls : calls.toReversed()).map((call) => statusOf(call())),
+    );
+    const finished = statuses[round % 2 ? 0 : 1] === 'ok';
+    expect([new Set(statuses), (await filesOf(upload)).length]).toEqual([
+      new Set(['ok', 404]),
+      finished ? 2 : 0,
+    ]);
+  }
+});
+
 test('too large a file is refused at the start, and too large a photo after its first chunk', async () => {
   expect(await statusOf(startResumable(student, MEDIA.videoBytes + 1))).toBe(413);
   const upload = await startResumable(student, 11 * MB);

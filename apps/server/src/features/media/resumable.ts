@@ -48,6 +48,7 @@ export class ResumableUploads {
   readonly #context: Context;
   readonly #tus: Server;
   readonly #newIds = new WeakMap<object, string>();
+  readonly #cancelling = new Set<string>();
   readonly #finishing = new Map<string, Promise<Row<'media'>>>();
 
   constructor(context: Context) {
@@ -118,9 +119,22 @@ export class ResumableUploads {
     await this.relay(http);
   }
 
+  /** Waits for a finish that is under way, so that neither pulls files from under the other. */
+  async cancel(ownerId: string, id: string): Promise<void> {
+    const key = ownerId + id;
+    while (this.#finishing.has(key)) await this.#finishing.get(key)?.catch(() => {});
+    this.#cancelling.add(key);
+    try {
+      await discardUpload(this.#context, await this.require(ownerId, id));
+    } finally {
+      this.#cancelling.delete(key);
+    }
+  }
+
   /** A repeat, whose first reply was lost or is still on its way, gets the same media. */
   finish(ownerId: string, id: string): Promise<Row<'media'>> {
     const key = ownerId + id;
+    if (this.#cancelling.has(key)) throw notFound('upload');
     const finishing =
       this.#finishing.get(key) ??
       this.#finish(ownerId, id).finally(() => this.#finishing.delete(key));

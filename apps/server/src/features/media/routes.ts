@@ -7,7 +7,6 @@ import { sendFile } from './download.ts';
 import { receiveMultipart } from './multipart.ts';
 import { presentMedia } from './present.ts';
 import { ResumableUploads } from './resumable.ts';
-import { discardUpload } from './uploads.ts';
 
 /** The longest that browsers allow. The pass itself stops working when its sign-in ends. */
 const COOKIE_SECONDS = 400 * 24 * 3600;
@@ -33,8 +32,8 @@ export function createMediaHandlers(serverContext: Context) {
     },
     appendToUpload: async (_context, { viewer, params, http }) =>
       uploads.append(http, await uploads.require(viewer.id, params.id)),
-    async cancelUpload(context, { viewer, params, http }) {
-      await discardUpload(context, await uploads.require(viewer.id, params.id));
+    async cancelUpload(_context, { viewer, params, http }) {
+      await uploads.cancel(viewer.id, params.id);
       void http.reply.status(204).headers(TUS_HEADERS).send();
     },
     finishUpload: async (_context, { viewer, params }) =>
