@@ -122,12 +122,21 @@ test('Tab goes down the screen in order, and skips the tabs that are covered', a
 
   await phone.button(/^Notifications/).focus();
   const visited = [];
-  for (let stop = 0; stop < 7; stop++) {
+  for (let stop = 0; stop < 16; stop++) {
     await phone.page.keyboard.press('Tab');
     visited.push(await phone.page.evaluate(() => document.activeElement?.textContent));
   }
   const [byAda, byMusa] = ['Ada Obi', 'Musa Bello'].map((name) => expect.stringContaining(name));
-  expect(visited).toEqual([byAda, 'Third', byMusa, 'Second', byMusa, 'First', 'Feed']);
+  const [actions, deleteIcon] = [['Like', 'Comment'], ''];
+  expect(visited).toEqual(
+    [
+      ['Network', 'Trending'],
+      [byAda, 'Third', ...actions, deleteIcon],
+      [byMusa, 'Second', ...actions],
+      [byMusa, 'First', ...actions],
+      ['Feed'],
+    ].flat(),
+  );
 });
 
 test('Back into a screen from before sign-in stays in the app', async ({ phone, campus }) => {

@@ -1,9 +1,8 @@
 import type { MediaItem } from '@coursemate/contract';
 import { opacity, size, space } from '@coursemate/design';
-import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { Animated, Platform, useWindowDimensions, View } from 'react-native';
+import { Animated, Platform, StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fileSize, photoLabel } from './measures';
 import { Arrows, OverlayButton, Pill } from './overlays';
@@ -57,7 +56,7 @@ export const Viewer = observer(function Viewer({ photo, index, count }: ViewerPr
 
   return (
     <View role="main" style={styles.theatre}>
-      <StatusBar style="light" />
+      <StatusBar barStyle="light-content" />
       <View
         accessible
         role="img"
@@ -66,12 +65,7 @@ export const Viewer = observer(function Viewer({ photo, index, count }: ViewerPr
         {...gestures.handlers(scene)}
       >
         <Animated.View style={[styles.fill, { transform: gestures.transform }]}>
-          <ServerImage
-            key={photo.id}
-            fit="contain"
-            path={photo.previewUrl}
-            placeholder={photo.placeholder}
-          />
+          <ServerImage key={photo.id} fit="contain" path={photo.previewUrl} />
           <ImageFill fit="contain" image={original} />
         </Animated.View>
       </View>

@@ -3,12 +3,14 @@ import { ApiError } from '@coursemate/contract/client';
 import { runInAction } from 'mobx';
 import type { Drafts } from '../drafts';
 import type { Posts } from '../posts';
-import { refusesField } from '../shared/failures';
+import { failedWith, refusesField } from '../shared/failures';
 import { makeStore } from '../shared/make-store';
 import type { Scope } from '../shared/scope';
 import { Tray } from '../uploads/tray';
 import { BLANK_DRAFT, hasWords, toNewPost, type PostDraft } from './post-draft';
 
+const ALREADY_POSTED =
+  'Your earlier try went through, so this is already in your feed. You can discard the draft.';
 const SWEPT = 'This draft waited a while, so its files are going up again. Post when they finish.';
 
 /** The post that a student is writing. */
@@ -93,6 +95,11 @@ export class Composer {
       return true;
     } catch (error) {
       if (!refusesField(error, 'mediaIds')) throw error;
+      if (failedWith(error, 409)) {
+        // An earlier try went through, and its reply was lost.
+        this.posts.feed.invalidate();
+        throw new ApiError(409, { code: 'already_posted', message: ALREADY_POSTED });
+      }
       for (const upload of this.tray.items) upload.retry();
       throw new ApiError(400, { code: 'media_swept', message: SWEPT });
     } finally {
