@@ -34,6 +34,7 @@ export async function openCampus() {
     if (session.stage === 'verified') {
       await eventually(() => expect(phone.account.chat.status).toBe('ready'));
       await eventually(() => expect(phone.account.people.received.status).toBe('ready'));
+      await eventually(() => expect(phone.account.groups.mine.status).toBe('ready'));
     }
     return phone;
   }

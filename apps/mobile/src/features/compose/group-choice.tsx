@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useAccount } from '../../components/app-context';
 import { useLoad } from '../../components/use-load';
 import { Button } from '../../ui/button';
@@ -12,6 +13,7 @@ export const GroupChoice = observer(function GroupChoice() {
   const { composer, groups } = useAccount();
   const { mine, joined } = groups;
   const { groupId } = composer.draft;
+  const [isChanging, setChanging] = useState(false);
   useLoad(mine);
 
   // The chosen group may lie beyond the pages that have been fetched.
@@ -22,18 +24,35 @@ export const GroupChoice = observer(function GroupChoice() {
     return <Notice>{mine.error ?? 'You are not in a group yet. Join one from Groups.'}</Notice>;
   }
 
+  // Once one is chosen the rest fold away, or they would push the post off the screen.
+  const isFolded = !isChanging && choices.some(({ id }) => id === groupId);
+  const shown = isFolded ? choices.filter(({ id }) => id === groupId) : choices;
+
+  function choose(id: string) {
+    composer.edit({ groupId: id });
+    setChanging(false);
+  }
+
   return (
-    <ChoiceGroup chips label="Which group?" error={composer.problems.get('groupId')}>
-      {choices.map(({ id, details }) => (
+    <ChoiceGroup
+      chips
+      hideLabel={isFolded}
+      label="Which group?"
+      error={composer.problems.get('groupId')}
+    >
+      {shown.map(({ id, details }) => (
         <Chip
           key={id}
           role="radio"
           label={details.value?.name ?? ''}
           checked={id === groupId}
-          onPress={() => composer.edit({ groupId: id })}
+          onPress={() => choose(id)}
         />
       ))}
-      {mine.hasMore && (
+      {shown.length < choices.length && (
+        <Button compact kind="plain" label="Change group" onPress={() => setChanging(true)} />
+      )}
+      {!isFolded && mine.hasMore && (
         <Button
           compact
           kind="plain"

@@ -36,13 +36,12 @@ export const FileRow = observer(function FileRow({ group, resource }: FileRowPro
   return (
     <Inline style={styles.row}>
       <Touchable
-        aria-label={`Download ${title}, ${facts}, from ${uploader.displayName}`}
         aria-busy={busy}
         onPress={() => !busy && run(() => media.open(file))}
         style={styles.file}
       >
         <View style={styles.tile}>
-          {busy ? <Spinner /> : <Icon glyph={Download} color="action" />}
+          {busy ? <Spinner /> : <Icon glyph={Download} color="action" label="Download" />}
         </View>
         <Stack grow gap="xxs">
           <Text variant="label" numberOfLines={2}>

@@ -35,12 +35,9 @@ export const GroupRow = observer(function GroupRow({ group, isMine }: GroupRowPr
     <Touchable role="link" onPress={() => navigation.push('Group', { id })} style={styles.row}>
       <GroupCover group={details} />
       <Stack grow gap="xxs">
-        <Inline gap="xs">
-          <Text variant="label" numberOfLines={2}>
-            {details.name}
-          </Text>
-          {mark && <Tag small label={mark} />}
-        </Inline>
+        <Text variant="label" numberOfLines={2}>
+          {details.name}
+        </Text>
         <Text variant="detail" color="textMuted" numberOfLines={1}>
           {`${details.courseCode} · ${counted(details.memberCount, 'member')} · ${details.school}`}
         </Text>
@@ -53,6 +50,7 @@ export const GroupRow = observer(function GroupRow({ group, isMine }: GroupRowPr
           </Inline>
         )}
       </Stack>
+      {mark && <Tag small label={mark} />}
     </Touchable>
   );
 });
