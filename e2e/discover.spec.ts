@@ -6,8 +6,6 @@ const LONG_NAME = 'Olúwadámilọ́lá Adébáyọ̀-Ọ̀ṣúnkọ̀yà Ọm�
 
 /** Unlike the other tests' students, who share this server, so that these match each other best. */
 const classOf = (courseName: string) => ({
-  institutionId: 'university-of-lagos',
-  faculty: `Faculty of ${courseName}`,
   courseName,
   interests: ['Afrobeats', 'Nollywood', 'Reading'],
 });

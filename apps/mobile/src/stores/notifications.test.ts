@@ -14,7 +14,7 @@ async function asked() {
 
 test('seeing a notification reads it, and it stays marked as new until the visit ends', async () => {
   const { notifications } = await asked();
-  const first = () => notifications.list.items[0]!;
+  const first = () => notifications.list.items[0];
   const leave = notifications.visit();
   expect(notifications.unreadCount).toBe(0);
   await eventually(() => expect(first().isRead).toBe(true));
