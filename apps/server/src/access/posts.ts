@@ -22,12 +22,19 @@ export function visiblePosts(viewer: UserRef, sight?: Sight) {
   )`;
 }
 
-export function visibleComments(viewer: UserRef) {
+/** Half of the rule, for a caller who has taken the comments' post from `visiblePosts`. */
+export function commentsUnderVisiblePosts(viewer: UserRef) {
   return sql<Row<'comments'> & Byline>`(
     select c.*, ${AUTHOR_BYLINE}
     from comments c
-    join ${visiblePosts(viewer)} parent on parent.id = c.post_id
     join ${visibleUsers(viewer)} author on author.id = c.author_id
     where ${passesModeration('c', 'author_id', viewer)}
+  )`;
+}
+
+export function visibleComments(viewer: UserRef) {
+  return sql<Row<'comments'> & Byline>`(
+    select c.* from ${commentsUnderVisiblePosts(viewer)} c
+    join ${visiblePosts(viewer)} parent on parent.id = c.post_id
   )`;
 }

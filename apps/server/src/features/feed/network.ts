@@ -1,10 +1,10 @@
 import { sql, type Expression } from 'kysely';
 import { connectionsOf } from '../../access/connections.ts';
 import { groupsOf } from '../../access/groups.ts';
-import { visiblePosts, type VisiblePost } from '../../access/posts.ts';
+import { visiblePosts } from '../../access/posts.ts';
 import type { Context } from '../../platform/context.ts';
 import { statement } from '../../platform/database/statement.ts';
-import { postPages } from '../posts/index.ts';
+import { postPages, wholePostColumns, type WholePost } from '../posts/index.ts';
 
 /** How many of everyone's newest posts are read before asking each source costs less. */
 export const RECENT_WINDOW = 4000;
@@ -24,8 +24,8 @@ function visibleAt(viewer: Expression<string>, position: Expression<number>) {
 /** A busy network fills its page from one short walk back through everyone's posts. */
 const walkRecentPosts = statement(
   PAGE,
-  ({ viewer, before }) => sql<VisiblePost>`
-    select post.* from (
+  ({ viewer, before }) => sql<WholePost>`
+    select ${wholePostColumns(viewer)} from (
       select position from posts
       where position < ${before}
         and position >= (select least(${before}, max(position) + 1) - ${sql.lit(RECENT_WINDOW)} from posts)
@@ -42,7 +42,7 @@ const walkRecentPosts = statement(
  */
 const mergeSources = statement(
   PAGE,
-  ({ viewer, before }) => sql<VisiblePost>`
+  ({ viewer, before }) => sql<WholePost>`
     with heads as materialized (
       select source.id, head.position from ${sourcesOf(viewer)} source, lateral (
         select position from posts where source_id = source.id and position < ${before}
@@ -56,7 +56,7 @@ const mergeSources = statement(
         order by head.position desc offset ${limit} - 1 limit 1
       ), 0) as position
     )
-    select post.* from heads, floor, lateral (
+    select ${wholePostColumns(viewer)} from heads, floor, lateral (
       select * from ${visiblePosts(viewer)} v
       where v.source_id = heads.id and v.position between floor.position and heads.position
       order by v.position desc limit ${limit}

@@ -1,11 +1,11 @@
 import { PAGE_SIZE } from '@coursemate/contract';
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { visiblePosts, type VisiblePost } from '../../access/posts.ts';
+import { visiblePosts } from '../../access/posts.ts';
 import type { Context } from '../../platform/context.ts';
 import { keyset } from '../../platform/paging.ts';
 import { fieldProblem } from '../../platform/problem.ts';
-import { postPresenter } from '../posts/index.ts';
+import { presentPost, wholePostColumns, type WholePost } from '../posts/index.ts';
 import type { Rankings } from './ranking.ts';
 
 const RankingAndRank = z.tuple([z.guid(), z.int().min(0).max(1e9)]);
@@ -30,8 +30,8 @@ export async function loadTrendingPage(
 ) {
   const [rankingId, afterRank] = pages.read(cursor) ?? [await rankings.current(), 0];
   // In a select list, unnest yields one row at a time, so the walk stops once the page is full.
-  const { rows } = await sql<VisiblePost & { rank: number }>`
-    select ranked.rank, post.* from (
+  const { rows } = await sql<WholePost & { rank: number }>`
+    select ranked.rank, ${wholePostColumns(viewerId)} from (
       select unnest(rest) as position, generate_series(1, cardinality(rest)) + ${afterRank}::int as rank
       from (
         select positions[${afterRank}::int + 1:] as rest
@@ -46,6 +46,6 @@ export async function loadTrendingPage(
   return pages.page(
     rows,
     (row) => [rankingId, row.rank],
-    await postPresenter(context, viewerId, rows),
+    (row) => presentPost(context, viewerId, row),
   );
 }

@@ -1,9 +1,10 @@
-import { TOO_MUCH_MEDIA, type MediaItem } from '@coursemate/contract';
-import { isAnyOf } from '../../platform/database/expressions.ts';
+import { TOO_MUCH_MEDIA } from '@coursemate/contract';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { violates } from '../../platform/database/errors.ts';
+import type { Row } from '../../platform/database/tables.ts';
 import { fieldProblem } from '../../platform/problem.ts';
-import { deleteMedia, presentMedia, requireOwnMedia } from '../media/index.ts';
+import { deleteMedia, requireOwnMedia } from '../media/index.ts';
 
 export async function attachMedia(
   tx: Context,
@@ -45,17 +46,12 @@ export async function deleteAttachedMedia(tx: Context, postId: string): Promise<
   );
 }
 
-export async function loadAttachedMedia({ db }: Context, postIds: string[]) {
-  const rows = await db
-    .selectFrom('post_media')
-    .innerJoin('media', 'media.id', 'post_media.media_id')
-    .selectAll('media')
-    .select(['post_id', 'alt'])
-    .where(isAnyOf('post_id', postIds))
-    .orderBy('index')
-    .execute();
-  const byPost = [...Map.groupBy(rows, (row) => row.post_id)];
-  return new Map<string, MediaItem[]>(
-    byPost.map(([postId, files]) => [postId, files.map((file) => presentMedia(file, file.alt))]),
-  );
+export type AttachedFile = Omit<Row<'media'>, 'created_at'> & { alt: string };
+
+export function filesOf(post: Expression<string>) {
+  return sql<AttachedFile[] | null>`(
+    select json_agg(file order by index) from (
+      select media.*, index, alt from post_media join media on media.id = media_id where post_id = ${post}
+    ) file
+  )`;
 }

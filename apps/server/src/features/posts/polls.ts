@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPoll, Poll } from '@coursemate/contract';
+import { sql, type Expression } from 'kysely';
+import type { UserRef } from '../../access/viewer.ts';
 import { DAY, later } from '../../platform/clock.ts';
 import { transact, type Context } from '../../platform/context.ts';
-import { isAnyOf } from '../../platform/database/expressions.ts';
 import { fieldProblem, notFound, Problem } from '../../platform/problem.ts';
 import { lockPost } from './lock.ts';
 import { percentages } from './percentages.ts';
@@ -20,45 +21,37 @@ export async function createPoll(
     .execute();
 }
 
-/** Tallies reach only the author, those who voted, and everyone after closing. */
-export async function loadPolls({ db, clock }: Context, viewerId: string, postIds: string[]) {
-  const rows = await db
-    .selectFrom('polls')
-    .innerJoin('posts', 'posts.id', 'polls.post_id')
-    .innerJoin('poll_options as option', 'option.post_id', 'polls.post_id')
-    .leftJoin('poll_votes as mine', (join) =>
-      join.onRef('mine.post_id', '=', 'polls.post_id').on('mine.user_id', '=', viewerId),
-    )
-    .select([
-      'polls.post_id',
-      'closes_at',
-      'author_id',
-      'option.id',
-      'label',
-      'votes',
-      'mine.option_id',
-    ])
-    .where(isAnyOf('polls.post_id', postIds))
-    .orderBy('option.index')
-    .execute();
+export interface StoredPoll {
+  closes_at: string;
+  my_option_id: string | null;
+  options: { id: string; label: string; votes: number }[];
+}
 
-  const polls = new Map<string, Poll>();
-  for (const [postId, options] of Map.groupBy(rows, (row) => row.post_id)) {
-    const [poll] = options;
-    if (!poll) continue;
-    const isClosed = poll.closes_at <= clock.now();
-    const showsTally = isClosed || poll.option_id !== null || poll.author_id === viewerId;
-    const percents = percentages(options.map(({ votes }) => votes));
-    polls.set(postId, {
-      options: options.map(({ id, label, votes }, index) =>
-        showsTally ? { id, label, votes, percent: percents[index] } : { id, label },
-      ),
-      closesAt: poll.closes_at.toISOString(),
-      isClosed,
-      myOptionId: poll.option_id ?? undefined,
-    });
-  }
-  return polls;
+export function pollOf(viewer: UserRef, post: string | Expression<string>) {
+  return sql<StoredPoll | null>`(
+    select json_build_object(
+      'closes_at', closes_at,
+      'my_option_id', (select option_id from poll_votes where post_id = ${post} and user_id = ${viewer}),
+      'options', (select json_agg(option order by index) from poll_options option where post_id = ${post})
+    ) from polls where post_id = ${post}
+  )`;
+}
+
+const hasClosed = (poll: StoredPoll, now: Date) => new Date(poll.closes_at) <= now;
+
+/** Tallies reach only the author, those who voted, and everyone after closing. */
+export function presentPoll(poll: StoredPoll, now: Date, isAuthor: boolean): Poll {
+  const isClosed = hasClosed(poll, now);
+  const showsTally = isClosed || poll.my_option_id !== null || isAuthor;
+  const percents = percentages(poll.options.map(({ votes }) => votes));
+  return {
+    options: poll.options.map(({ id, label, votes }, index) =>
+      showsTally ? { id, label, votes, percent: percents[index] } : { id, label },
+    ),
+    closesAt: new Date(poll.closes_at).toISOString(),
+    isClosed,
+    myOptionId: poll.my_option_id ?? undefined,
+  };
 }
 
 export function vote(
@@ -69,10 +62,12 @@ export function vote(
 ): Promise<void> {
   return transact(context, async (tx) => {
     await lockPost(tx, userId, postId);
-    const poll = (await loadPolls(tx, userId, [postId])).get(postId);
+    const { poll } = await tx.db
+      .selectNoFrom(pollOf(userId, postId).as('poll'))
+      .executeTakeFirstOrThrow();
     if (!poll) throw notFound('poll');
-    if (poll.myOptionId) throw new Problem('conflict', 'You have already voted in this poll.');
-    if (poll.isClosed) throw new Problem('conflict', 'This poll has closed.');
+    if (poll.my_option_id) throw new Problem('conflict', 'You have already voted in this poll.');
+    if (hasClosed(poll, tx.clock.now())) throw new Problem('conflict', 'This poll has closed.');
     if (!poll.options.some(({ id }) => id === optionId)) {
       throw fieldProblem('optionId', "Choose one of this poll's options.");
     }

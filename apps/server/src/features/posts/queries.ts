@@ -3,24 +3,33 @@ import { sql } from 'kysely';
 import { visiblePosts } from '../../access/posts.ts';
 import type { Sight } from '../../access/users.ts';
 import type { Context } from '../../platform/context.ts';
+import { statement } from '../../platform/database/statement.ts';
 import { notFound } from '../../platform/problem.ts';
 import { requireMember } from '../groups/index.ts';
 import { requireRelation } from '../profiles/index.ts';
-import { NO_POSITION_YET, postPages, postPresenter, presentPostPage } from './present.ts';
+import { wholePostColumns, type WholePost } from './parts.ts';
+import { NO_POSITION_YET, postPages, presentPost, presentPostPage } from './present.ts';
 
-function selectPosts({ db }: Context, viewerId: string, sight?: Sight) {
-  return db.selectFrom(visiblePosts(viewerId, sight).as('post')).selectAll();
-}
-
-export async function requirePostRow(context: Context, viewerId: string, id: string) {
-  const row = await selectPosts(context, viewerId).where('id', '=', id).executeTakeFirst();
+export async function requirePostRow({ db }: Context, viewerId: string, id: string) {
+  const row = await db
+    .selectFrom(visiblePosts(viewerId).as('post'))
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!row) throw notFound('post');
   return row;
 }
 
+const selectPost = statement(
+  { viewer: 'uuid', id: 'uuid' },
+  ({ viewer, id }) => sql<WholePost>`
+    select ${wholePostColumns(viewer)} from ${visiblePosts(viewer)} post where post.id = ${id}`,
+);
+
 export async function requirePost(context: Context, viewerId: string, id: string): Promise<Post> {
-  const row = await requirePostRow(context, viewerId, id);
-  return (await postPresenter(context, viewerId, [row]))(row);
+  const [row] = await selectPost(context.db, { viewer: viewerId, id });
+  if (!row) throw notFound('post');
+  return presentPost(context, viewerId, row);
 }
 
 async function listFrom(
@@ -29,12 +38,11 @@ async function listFrom(
   source: { id: string; sight?: Sight },
   before: number,
 ) {
-  const rows = await selectPosts(context, viewerId, source.sight)
-    .where('source_id', '=', source.id)
-    .where('position', '<', before)
-    .orderBy('position', 'desc')
-    .limit(sql.lit(postPages.limit))
-    .execute();
+  const { rows } = await sql<WholePost>`
+    select ${wholePostColumns(viewerId)} from ${visiblePosts(viewerId, source.sight)} post
+    where post.source_id = ${source.id} and post.position < ${before}
+    order by post.position desc limit ${sql.lit(postPages.limit)}
+  `.execute(context.db);
   return presentPostPage(context, viewerId, rows);
 }
 

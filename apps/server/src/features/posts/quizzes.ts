@@ -4,8 +4,9 @@ import {
   type Quiz,
   type QuizResult,
 } from '@coursemate/contract';
+import { sql, type Expression } from 'kysely';
+import type { UserRef } from '../../access/viewer.ts';
 import { transact, type Context } from '../../platform/context.ts';
-import { isAnyOf } from '../../platform/database/expressions.ts';
 import type { Row } from '../../platform/database/tables.ts';
 import { fieldProblem, notFound, Problem } from '../../platform/problem.ts';
 import { lockPost } from './lock.ts';
@@ -28,18 +29,19 @@ export async function createQuiz(
   await db.insertInto('quiz_questions').values(rows).execute();
 }
 
-/** Each question beside the viewer's answers to its quiz, if they have made their attempt. */
-function loadQuestions({ db }: Context, viewerId: string, postIds: string[]) {
-  return db
-    .selectFrom('quiz_questions as question')
-    .leftJoin('quiz_attempts as mine', (join) =>
-      join.onRef('mine.post_id', '=', 'question.post_id').on('mine.user_id', '=', viewerId),
-    )
-    .selectAll('question')
-    .select('mine.answers')
-    .where(isAnyOf('question.post_id', postIds))
-    .orderBy('question.index')
-    .execute();
+export interface StoredQuiz {
+  questions: Row<'quiz_questions'>[];
+  /** The viewer's, once they have made their attempt. */
+  answers: number[] | null;
+}
+
+export function quizOf(viewer: UserRef, post: string | Expression<string>) {
+  return sql<StoredQuiz | null>`(
+    select json_build_object(
+      'questions', json_agg(question order by index),
+      'answers', (select answers from quiz_attempts where post_id = ${post} and user_id = ${viewer})
+    ) from quiz_questions question where post_id = ${post} having count(*) > 0
+  )`;
 }
 
 /** The only way that a key or an explanation leaves the server. */
@@ -56,25 +58,22 @@ function presentResult(questions: Row<'quiz_questions'>[], answers: number[]): Q
   };
 }
 
-export async function loadQuizzes(context: Context, viewerId: string, postIds: string[]) {
-  const rows = await loadQuestions(context, viewerId, postIds);
-  const quizzes = new Map<string, Quiz>();
-  for (const [postId, questions] of Map.groupBy(rows, (row) => row.post_id)) {
-    const answers = questions[0]?.answers;
-    quizzes.set(postId, {
-      questions: questions.map(({ prompt, options }) => ({ prompt, options })),
-      result: answers ? presentResult(questions, answers) : undefined,
-    });
-  }
-  return quizzes;
+export function presentQuiz({ questions, answers }: StoredQuiz): Quiz {
+  return {
+    questions: questions.map(({ prompt, options }) => ({ prompt, options })),
+    result: answers ? presentResult(questions, answers) : undefined,
+  };
 }
 
 export function attemptQuiz(context: Context, userId: string, postId: string, answers: number[]) {
   return transact(context, async (tx) => {
     await lockPost(tx, userId, postId);
-    const questions = await loadQuestions(tx, userId, [postId]);
-    if (questions.length === 0) throw notFound('quiz');
-    if (questions[0]?.answers) throw new Problem('conflict', 'You have already taken this quiz.');
+    const { quiz } = await tx.db
+      .selectNoFrom(quizOf(userId, postId).as('quiz'))
+      .executeTakeFirstOrThrow();
+    if (!quiz) throw notFound('quiz');
+    if (quiz.answers) throw new Problem('conflict', 'You have already taken this quiz.');
+    const { questions } = quiz;
     const isComplete =
       answers.length === questions.length &&
       answers.every((answer, index) => questions[index]?.options[answer] !== undefined);

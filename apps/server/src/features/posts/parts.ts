@@ -1,0 +1,39 @@
+import type { Post } from '@coursemate/contract';
+import { sql } from 'kysely';
+import { isAdmin } from '../../access/groups.ts';
+import { commentsUnderVisiblePosts, type VisiblePost } from '../../access/posts.ts';
+import type { UserRef } from '../../access/viewer.ts';
+import { filesOf, type AttachedFile } from './attached-media.ts';
+import { pollOf, type StoredPoll } from './polls.ts';
+import { quizOf, type StoredQuiz } from './quizzes.ts';
+
+export interface WholePost extends VisiblePost {
+  liked: boolean;
+  visible_comments: number | null;
+  in_group: Post['group'] | null;
+  files: AttachedFile[] | null;
+  poll: StoredPoll | null;
+  quiz: StoredQuiz | null;
+}
+
+/**
+ * The columns of a `WholePost`, from a row of `visiblePosts` named `post`. Each part is looked up
+ * only for a post that has it, and only after any sort and limit.
+ */
+export function wholePostColumns(viewer: UserRef) {
+  const [id, group] = [sql.ref<string>('post.id'), sql.ref<string>('post.group_id')];
+  return sql`post.*,
+    -- With "exists", PostgreSQL would read every like that the viewer ever gave.
+    post.like_count > 0
+      and (select true from likes where post_id = ${id} and user_id = ${viewer}) is not null as liked,
+    case when post.comment_count > 0 then (
+      select count(*) from ${commentsUnderVisiblePosts(viewer)} c where c.post_id = ${id}
+    ) end as visible_comments,
+    case when ${group} is not null then (
+      select json_build_object('id', id, 'name', name, 'isAdmin', ${isAdmin(viewer, group)})
+      from groups where id = ${group}
+    ) end as in_group,
+    case when post.type = 'media' then ${filesOf(id)} end as files,
+    case when post.type = 'poll' then ${pollOf(viewer, id)} end as poll,
+    case when post.type = 'quiz' then ${quizOf(viewer, id)} end as quiz`;
+}
