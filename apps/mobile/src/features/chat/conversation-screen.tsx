@@ -68,7 +68,7 @@ const Heading = observer(function Heading({ conversation }: { conversation: Conv
   const navigation = useNavigator();
   const { peer, group } = conversation;
   const typing = typingLine(conversation);
-  const line = typing ?? (group && 'Group chat · see the group');
+  const line = typing ?? (group && 'Posts, files and members');
 
   function open() {
     if (group) navigation.navigate('Group', { id: group.id }, { pop: true });

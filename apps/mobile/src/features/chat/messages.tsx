@@ -56,11 +56,7 @@ export const Messages = observer(function Messages({
   }
 
   const loadOlder = () => void conversation.loadOlder();
-  function showDivider() {
-    const index = rows.findIndex(({ key }) => key === firstUnread);
-    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
-  }
-
+  const divider = rows.findIndex(({ key }) => key === firstUnread);
   return (
     <>
       <FlashList
@@ -74,7 +70,7 @@ export const Messages = observer(function Messages({
         maintainVisibleContentPosition={LIKE_A_CHAT}
         keyboardShouldPersistTaps="handled"
         {...viewport.listProps}
-        onLoad={showDivider}
+        initialScrollIndex={divider < 0 ? undefined : divider}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         contentContainerStyle={styles.content}

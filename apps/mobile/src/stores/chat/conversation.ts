@@ -58,7 +58,9 @@ export class ConversationModel {
 
   /** The key of the row under the unread divider. */
   get firstUnread(): string | undefined {
-    const { leftOffAt, scope } = this;
+    const { scope } = this;
+    // A screen draws once before it calls `view`, and has to open at the right place.
+    const leftOffAt = this.viewers > 0 ? this.leftOffAt : this.unreadFrom;
     const { messages, floor } = this.thread.history;
     if (leftOffAt === undefined || floor > leftOffAt + 1) return undefined;
     const first = messages.find(
@@ -88,6 +90,10 @@ export class ConversationModel {
   /** False once we are no longer connected, or it is closed. */
   get canSend(): boolean {
     return this.thread.summary.canSend;
+  }
+
+  private get unreadFrom(): number | undefined {
+    return this.unreadCount > 0 ? this.thread.marker.seq : undefined;
   }
 
   /** Of `rows`. */
@@ -209,7 +215,7 @@ export class ConversationModel {
   }
 
   private divide(): void {
-    if (this.unreadCount > 0) this.leftOffAt = this.thread.marker.seq;
+    this.leftOffAt = this.unreadFrom ?? this.leftOffAt;
   }
 
   private rowOf(entry: Outgoing): MessageRow {

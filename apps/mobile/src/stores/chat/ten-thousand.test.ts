@@ -55,11 +55,9 @@ test('10,000 messages cross a bad network: none lost, doubled or out of order', 
     phone.timing = { ...QUICK, socketReply: 1000 };
     phone.meddle = (_, deliver) => {
       const roll = luck();
-      if (roll < 0.01) return void faults.dropped++;
-      if (roll < 0.06) setTimeout(deliver, luck() * 80);
-      if (roll < 0.03) return void faults.delayed++;
-      if (roll < 0.06) faults.repeated++;
-      deliver();
+      if (roll >= 0.03) deliver();
+      if (roll >= 0.01 && roll < 0.06) setTimeout(deliver, luck() * 80);
+      if (roll < 0.06) faults[roll < 0.01 ? 'dropped' : roll < 0.03 ? 'delayed' : 'repeated']++;
     };
     phone.wire.weather = () =>
       luck() < 0.97 ? 'delivered' : luck() < 0.5 ? 'requestLost' : 'replyLost';
@@ -85,7 +83,7 @@ test('10,000 messages cross a bad network: none lost, doubled or out of order', 
         if (!last) continue;
         triedToDelete.add(last.text);
         // A call that got no reply may or may not have been carried out.
-        await chat.delete(last.id!).then(
+        await chat.delete(last.id).then(
           () => deleted.add(last.text),
           () => {},
         );

@@ -9,7 +9,7 @@ export class Typing {
     {},
     { deep: false },
   );
-  private isResting = false;
+  private announcedAt = -Infinity;
   private readonly interval: number;
   private readonly link: Link;
   private readonly id: string;
@@ -19,6 +19,9 @@ export class Typing {
     this.link = link;
     this.id = conversationId;
     makeStore(this);
+    scope.signal.addEventListener('abort', () =>
+      this.timers.forEach((timer) => clearTimeout(timer)),
+    );
   }
 
   get userIds(): string[] {
@@ -27,9 +30,8 @@ export class Typing {
 
   /** Call on every keystroke. */
   announce(): void {
-    if (this.isResting || !this.link.up) return;
-    this.isResting = true;
-    setTimeout(() => this.wake(), this.interval);
+    if (!this.link.up || performance.now() - this.announcedAt < this.interval) return;
+    this.announcedAt = performance.now();
     this.link.send({ type: 'typing', conversationId: this.id });
   }
 
@@ -44,9 +46,5 @@ export class Typing {
   stop(userId: string): void {
     clearTimeout(this.timers.get(userId));
     this.timers.delete(userId);
-  }
-
-  private wake(): void {
-    this.isResting = false;
   }
 }
