@@ -23,6 +23,7 @@ test('acceptance 1: a matching school address and its code verify a new account,
   await phone.enterCode(` ${code.slice(0, 3)} ${code.slice(3)} `);
   await expect(phone.role('navigation').getByRole('button')).toHaveText([
     'Feed',
+    'Groups',
     'Create',
     'Chats',
     'Profile',
