@@ -37,7 +37,7 @@ export const BubblePhoto = observer(function BubblePhoto(props: BubblePhotoProps
       <Inline gap="md" style={styles.upload}>
         <Thumbnail upload={upload} />
         <Stack grow gap="xs">
-          <UploadStatus upload={upload} name="photo" />
+          {state === 'sending' && <UploadStatus upload={upload} name="photo" />}
           {state === 'sending' && upload.state !== 'done' && (
             <Button kind="plain" compact label="Cancel" onPress={() => conversation.cancel(row)} />
           )}
