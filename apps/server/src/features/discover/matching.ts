@@ -12,9 +12,6 @@ export type MatchProfile = Pick<
 /** Spares, so that connecting with or dismissing a few needs no new search. */
 const KEPT = RECOMMENDATIONS_SHOWN * 3;
 
-/** The most that a student who shares no interest can score. */
-const BEST_WITHOUT_INTERESTS = 0.5;
-
 /** Visible students whom the viewer has not dismissed, asked, been asked by or connected with. */
 export function candidatesFor(viewerId: string, now: Date) {
   return sql<VisibleUser>`(
@@ -29,40 +26,43 @@ export function candidatesFor(viewerId: string, now: Date) {
   )`;
 }
 
+const sharedBits = (column: string, bits: string | null) =>
+  sql`bit_count(${sql.ref(column)} & ${bits}::bit(128))`;
+
 function jaccard(column: string, bits: string | null) {
-  const [theirs, mine] = [sql.ref(column), sql`${bits}::bit(128)`];
-  return sql`(bit_count(${theirs} & ${mine})::float8 / bit_count(${theirs} | ${mine}))`;
+  return sql`(${sharedBits(column, bits)}::float8 / bit_count(${sql.ref(column)} | ${bits}::bit(128)))`;
 }
 
-function findBest(
-  { db, clock }: Context,
-  me: MatchProfile,
-  among: 'sharing an interest' | 'everyone',
-) {
+function findBest({ db, clock }: Context, me: MatchProfile, among: 'the likely' | 'everyone') {
+  const isLikely = sql<boolean>`(
+    ${sharedBits('interest_bits', me.interest_bits)} > 1 or ${sharedBits('goal_bits', me.goal_bits)} > 0
+  )`;
   const score = sql<number>`
     0.5 * ${jaccard('interest_bits', me.interest_bits)} + 0.3 * ${jaccard('goal_bits', me.goal_bits)}
     + 0.1::float8 * (course_key = ${me.course_key})::int + 0.1::float8 * (level = ${me.level})::int`;
-  return db
+  const ranked = db
     .selectFrom(candidatesFor(me.id, clock.now()).as('candidate'))
-    .select(['id', 'interests', 'goals', score.as('score')])
-    .where(
-      among === 'everyone'
-        ? sql<boolean>`true`
-        : sql<boolean>`interests && ${me.interests}::text[]`,
-    )
+    .select(['id', score.as('score')])
+    .where(among === 'everyone' ? sql<boolean>`true` : isLikely)
     .orderBy('score', 'desc')
     .orderBy('id')
-    .limit(sql.lit(KEPT))
+    .limit(sql.lit(KEPT));
+  // Tags are read afterwards, since the sort would copy everyone's.
+  return db
+    .selectFrom(ranked.as('best'))
+    .innerJoin('users', 'users.id', 'best.id')
+    .select(['best.id', 'score', 'interests', 'goals'])
     .execute();
 }
 
 /**
- * The best matches, exactly. An index finds those who share an interest. Everyone else is scored
- * only if too few of them beat the best that anyone else could do, as on a small campus.
+ * The best matches, exactly. Those who share a goal or two interests are scored first. Everyone else
+ * is scored only if too few of them beat the best that anyone else could do, as on a small campus.
  */
 export async function findMatches(context: Context, me: MatchProfile) {
-  const sharing = await findBest(context, me, 'sharing an interest');
-  const certain = sharing.filter(({ score }) => score > BEST_WITHOUT_INTERESTS);
+  const bestOfTheRest = 0.5 * (1 / me.interests.length) + 0.1 + 0.1;
+  const likely = await findBest(context, me, 'the likely');
+  const certain = likely.filter(({ score }) => score > bestOfTheRest);
   const best =
     certain.length >= RECOMMENDATIONS_SHOWN ? certain : await findBest(context, me, 'everyone');
   return best.map(({ id, score, interests, goals }) => ({

@@ -52,7 +52,8 @@ create table users (
   check (profile_complete or verification_status <> 'verified')
 );
 create index users_by_name on users using gin (search_name gin_trgm_ops);
-create index users_by_interest on users using gin (interests);
+-- Counts of connections and comments ask this of each student, and need no more.
+create index active_users on users (id) where is_active;
 create index users_by_institution on users (institution_id, search_name, id);
 
 -- Apart from users, so that no query for a profile can select an address by mistake.
@@ -188,6 +189,7 @@ create table memberships (
   primary key (group_id, user_id) include (status, role)
 );
 create index memberships_by_user on memberships (user_id, group_id) include (status);
+create index memberships_in_order on memberships (group_id, status, role, since, user_id);
 
 create table resources (
   id uuid primary key,
