@@ -43,11 +43,17 @@ async function redCorners(bytes) {
   );
 }
 
+/** Earlier videos may still be gaining their renditions. */
+async function settledFiles() {
+  await server.finishJobs();
+  return filesOnDisk(server.database.dataDir);
+}
+
 async function expectRefused(bytes, status, words, options) {
-  const before = await filesOnDisk(server.database.dataDir);
+  const before = await settledFiles();
   const error = await refusal(upload(student, bytes, options));
   expect([error.status, error.fields.file]).toEqual([status, expect.stringMatching(words)]);
-  expect(await filesOnDisk(server.database.dataDir)).toEqual(before);
+  expect(await settledFiles()).toEqual(before);
   expect(await server.db.selectFrom('uploads').selectAll().execute()).toEqual([]);
 }
 
@@ -333,10 +339,10 @@ test.each([
 );
 
 test('a repeated request key gives the first file, even when the repeats overlap', async () => {
-  const before = await filesOnDisk(server.database.dataDir);
+  const before = await settledFiles();
   const items = await times(3, async () => upload(student, await photo(), { requestKey: 'same' }));
   expect(items).toEqual([items[0], items[0], items[0]]);
-  expect(await filesOnDisk(server.database.dataDir)).toHaveLength(before.length + 2);
+  expect(await settledFiles()).toHaveLength(before.length + 2);
 });
 
 test('before verification only an avatar or evidence goes up, and evidence never comes back', async () => {
