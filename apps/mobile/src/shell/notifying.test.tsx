@@ -1,22 +1,29 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
-import Constants from 'expo-constants';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { friends, pushesTo, student } from '../testing/native/backstage';
 import { launch, see, seeControl, seeNo, tap } from '../testing/native/device';
 import { newPushDevice } from '../testing/native/notifications';
 
 const PATIENT = { interval: 300 };
-const setProject = (projectId) =>
-  Object.defineProperty(Constants, 'expoConfig', {
-    configurable: true,
-    value: { ...Constants.expoConfig, extra: { eas: { projectId } } },
-  });
+
+// jest-expo passes for Expo Go, where Android has no push.
+jest.mock('expo', () => ({
+  ...jest.requireActual<object>('expo'),
+  isRunningInExpoGo: () => false,
+}));
+
+let mockProjectId;
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual<{ default: object }>('expo-constants');
+  const expoConfig = { get: () => ({ extra: { eas: { projectId: mockProjectId } } }) };
+  return { ...actual, __esModule: true, default: Object.create(actual.default, { expoConfig }) };
+});
 
 let device = newPushDevice();
 beforeEach(() => {
   device = newPushDevice();
-  setProject('a-project');
+  mockProjectId = 'a-project';
 });
 
 const share = ({ api }, text) =>
@@ -63,7 +70,7 @@ test('with push denied the list still works, and Settings leads to the system’
 });
 
 test('without a project for push, nothing is offered and Settings says so', async () => {
-  setProject(undefined);
+  mockProjectId = undefined;
   await launch({ as: await student() });
   await tap('Notifications');
   await see('Nothing new yet');
@@ -104,7 +111,7 @@ test('the open conversation shows no banner, and signing out clears what was del
   await tap('Settings');
   await tap('Sign out');
   await see('Sign out?');
-  await tap('Sign out');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
   await waitFor(() => expect(device.delivered).toEqual([]));
 });
 

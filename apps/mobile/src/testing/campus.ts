@@ -34,6 +34,9 @@ export async function openCampus() {
     if (session.stage === 'verified') {
       await eventually(() => expect(phone.account.chat.status).toBe('ready'));
       await eventually(() => expect(phone.account.people.received.status).toBe('ready'));
+      await eventually(() => expect(phone.account.notifications.list.status).toBe('ready'));
+      // The socket's opening fetched `me` again, and this queues behind that.
+      await phone.account.refresh();
       await eventually(() => expect(phone.account.groups.mine.status).toBe('ready'));
     }
     return phone;
