@@ -28,9 +28,13 @@ test('a link to nothing says so, and an unknown address opens the feed', async (
   campus,
 }) => {
   await phone.signIn(await campus.student());
-  for (const path of [`posts/${randomUUID()}`, `chats/${randomUUID()}`, 'students/nobody']) {
+  for (const [path, words] of [
+    [`posts/${randomUUID()}`, 'This did not load'],
+    [`chats/${randomUUID()}`, 'You are not in this chat'],
+    ['students/nobody', 'This did not load'],
+  ] as const) {
     await phone.open(path);
-    await expect(phone.text('This did not load')).toBeVisible();
+    await expect(phone.text(words)).toBeVisible();
   }
   await phone.open('no/such/screen');
   await expect(phone.text('Your feed starts with your people')).toBeVisible();

@@ -19,9 +19,9 @@ test('a link that is cut short leads to its whole address', () => {
   ]);
 });
 
-test('no character is lost or added', () => {
+test('no character is lost or added', async () => {
   const part = fc.oneof(fc.string({ unit: 'grapheme' }), fc.webUrl(), fc.constantFrom(' ', '\r\n'));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(part), fc.nat(200), (parts, length) => {
       const text = parts.join('');
       const shown = linkSpans(text, length).map((span) => span.text);

@@ -7,6 +7,7 @@ import {
   Logging,
   LogLevel,
   MATROSKA,
+  MatroskaInputFormat,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -46,7 +47,7 @@ async function formatFor(input: Input, tracks: InputTrack[]): Promise<OutputForm
   const webm = new WebMOutputFormat();
   const codecs = await Promise.all(tracks.map((track) => track.getCodec()));
   const fits = codecs.every((codec) => codec && webm.getSupportedCodecs().includes(codec));
-  const isMatroska = [WEBM, MATROSKA].includes(await input.getFormat());
+  const isMatroska = (await input.getFormat()) instanceof MatroskaInputFormat;
   return isMatroska && fits ? webm : new Mp4OutputFormat({ fastStart: 'reserve' });
 }
 
