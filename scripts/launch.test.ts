@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createProject } from './testing/project.ts';
@@ -48,6 +49,8 @@ function freshClone() {
     'packages/design/index.ts': '',
   });
   cpSync(import.meta.dirname, project.path('scripts'), { recursive: true });
+  // The real Workbox, where the copied scripts find it and their install leaves it alone.
+  symlinkSync(join(import.meta.dirname, '../node_modules'), project.path('scripts/node_modules'));
 
   function launch(args, env = {}) {
     const outside = Object.entries(process.env).filter(([name]) => !name.startsWith('npm_'));
@@ -77,6 +80,7 @@ it('installs and builds once, even in production, and says only what it is doing
   });
   expect(String(brotliDecompressSync(read('apps/mobile/dist/index.html.br')))).toBe('first');
   expect(String(gunzipSync(read('apps/mobile/dist/index.html.gz')))).toBe('first');
+  expect(String(read('apps/mobile/dist/service-worker.js'))).toContain('index.html');
   expect((await launch(['start'])).output).toBe(started);
 });
 
