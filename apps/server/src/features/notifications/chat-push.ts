@@ -61,6 +61,10 @@ export const pushMessages: Job<{ conversationId: string; afterSeq: number; userI
   },
 };
 
+const READERS_WITH_PHONES = sql<string[]>`array(
+  select distinct user_id from ${PHONES} phone where user_id = any (${participantsOf('conversations')})
+)`;
+
 function selectDue({ db, clock }: Context) {
   return db.selectFrom('chat_pushes').select('conversation_id').where('due_at', '<=', clock.now());
 }
@@ -70,12 +74,7 @@ function pushOneChat(context: Context, conversationId: string): Promise<void> {
     // A send holds this lock while it marks the conversation, so no message falls between the two.
     const chat = await tx.db
       .selectFrom('conversations')
-      .select([
-        'rev',
-        sql<string[]>`array(
-        select distinct user_id from ${PHONES} phone where user_id = any (${participantsOf('conversations')})
-      )`.as('user_ids'),
-      ])
+      .select(['rev', READERS_WITH_PHONES.as('user_ids')])
       .where('id', '=', conversationId)
       .forNoKeyUpdate()
       .executeTakeFirst();
@@ -85,7 +84,7 @@ function pushOneChat(context: Context, conversationId: string): Promise<void> {
       .executeTakeFirst();
     if (!chat || !due) return;
 
-    if (chat.rev === due.pushed_seq || chat.user_ids.length === 0) {
+    if (chat.rev === due.pushed_seq) {
       await tx.db.deleteFrom('chat_pushes').where('conversation_id', '=', conversationId).execute();
       return;
     }
@@ -110,6 +109,11 @@ export const pushChats: Job = {
   every: 1000,
   isNeeded: async (context) => Boolean(await selectDue(context).limit(1).executeTakeFirst()),
   async run(context) {
+    // With nobody to tell there is nothing to miss, so these need no lock and no turn of their own.
+    await sql`
+      delete from chat_pushes mark using conversations
+      where conversations.id = mark.conversation_id and cardinality(${READERS_WITH_PHONES}) = 0
+    `.execute(context.db);
     for (const { conversation_id } of await selectDue(context).execute())
       await pushOneChat(context, conversation_id);
   },
