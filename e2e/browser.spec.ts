@@ -28,9 +28,13 @@ test('a link to nothing says so, and an unknown address opens the feed', async (
   campus,
 }) => {
   await phone.signIn(await campus.student());
-  for (const path of [`posts/${randomUUID()}`, `chats/${randomUUID()}`, 'students/nobody']) {
+  for (const [path, words] of [
+    [`posts/${randomUUID()}`, 'This did not load'],
+    [`chats/${randomUUID()}`, 'You are not in this chat'],
+    ['students/nobody', 'This did not load'],
+  ] as const) {
     await phone.open(path);
-    await expect(phone.text('This did not load')).toBeVisible();
+    await expect(phone.text(words)).toBeVisible();
   }
   await phone.open('no/such/screen');
   await expect(phone.text('Your feed starts with your people')).toBeVisible();
@@ -120,14 +124,23 @@ test('Tab goes down the screen in order, and skips the tabs that are covered', a
   await expect(phone.item('First')).toBeVisible();
   await phone.post('Third');
 
-  await phone.button('Find students').focus();
+  await phone.button(/^Notifications/).focus();
   const visited = [];
-  for (let stop = 0; stop < 7; stop++) {
+  for (let stop = 0; stop < 16; stop++) {
     await phone.page.keyboard.press('Tab');
     visited.push(await phone.page.evaluate(() => document.activeElement?.textContent));
   }
   const [byAda, byMusa] = ['Ada Obi', 'Musa Bello'].map((name) => expect.stringContaining(name));
-  expect(visited).toEqual([byAda, 'Third', byMusa, 'Second', byMusa, 'First', 'Feed']);
+  const [actions, deleteIcon] = [['Like', 'Comment'], ''];
+  expect(visited).toEqual(
+    [
+      ['Network', 'Trending'],
+      [byAda, 'Third', ...actions, deleteIcon],
+      [byMusa, 'Second', ...actions],
+      [byMusa, 'First', ...actions],
+      ['Feed'],
+    ].flat(),
+  );
 });
 
 test('Back into a screen from before sign-in stays in the app', async ({ phone, campus }) => {

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { FileStore } from './media/file-store';
 import type { MediaPicker } from './media/media-picker';
+import type { DevicePush } from './push/device-push';
 import type { KeyValue, LocalStore } from './storage/local-store';
 import type { Timing } from './timing';
 import type { ChatTransport, TransportOwner } from './transport/chat-transport';
@@ -21,6 +22,8 @@ export interface MediaSource {
 export interface DeviceMedia {
   /** How this device asks for a file on the API. */
   source(path: string, pass: string): MediaSource;
+  /** Downloads a file for another app to open. */
+  open(source: MediaSource, document: { id: string; name: string; bytes: number }): Promise<void>;
   clearCache(): Promise<void>;
 }
 
@@ -39,6 +42,7 @@ export interface Platform {
   /** Returns a function that stops watching. */
   watchDevice(listener: DeviceListener): () => void;
   media: DeviceMedia;
+  push: DevicePush;
   uuid(): string;
   timing: Timing;
 }

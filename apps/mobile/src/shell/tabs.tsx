@@ -6,19 +6,23 @@ import { View } from 'react-native';
 import { useNavigator, type TabRoutes } from '../components/routes';
 import { ChatsScreen } from '../features/chat/chats-screen';
 import { FeedScreen } from '../features/feed/feed-screen';
+import { GroupsScreen } from '../features/groups/groups-screen';
 import { MyProfileScreen } from '../features/profile/profile-screen';
 import { themed, useIsWide } from '../ui/theme';
 import { Destinations } from './destinations';
 import { BARE } from './navigation';
+import { usePush } from './use-push';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const bottomBar = (props: BottomTabBarProps) => <BottomBar {...props} />;
 
 export function Tabs() {
+  usePush();
   return (
     <Tab.Navigator screenOptions={BARE} tabBar={bottomBar}>
       <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
       <Tab.Screen name="Chats" component={ChatsScreen} />
       <Tab.Screen name="Me" component={MyProfileScreen} />
     </Tab.Navigator>

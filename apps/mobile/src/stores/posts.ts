@@ -4,7 +4,7 @@ import { Comments } from './comments';
 import type { Drafts } from './drafts';
 import type { People } from './people';
 import { PostModel } from './post';
-import { isGone } from './shared/failures';
+import { inBackground, isGone } from './shared/failures';
 import { Lookup } from './shared/lookup';
 import { FROM_CACHE, now, type Moment } from './shared/moment';
 import { PagedList, type List } from './shared/paged-list';
@@ -22,6 +22,7 @@ export class Posts {
   private readonly comments = new Map<string, Comments>();
   private readonly byId = new Map<string, PostModel>();
   private readonly byAuthor = new Map<string, List<PostModel>>();
+  private readonly byGroup = new Map<string, List<PostModel>>();
   private readonly scope: Scope;
   private readonly people: People;
   private readonly drafts: Drafts;
@@ -47,6 +48,24 @@ export class Posts {
     return list;
   }
 
+  inGroup(id: string): List<PostModel> {
+    const list =
+      this.byGroup.get(id) ??
+      this.listOf(`group/${id}/posts`, (cursor) =>
+        this.scope.api.listGroupPosts({ params: { id }, query: { cursor } }),
+      );
+    this.byGroup.set(id, list);
+    return list;
+  }
+
+  /** I am no longer in this group, so its posts leave every list and the cache. */
+  forgetGroup(id: string): void {
+    const asOf = now();
+    for (const post of this.byId.values()) if (post.data.group?.id === id) post.markGone(asOf);
+    this.inGroup(id).forget();
+    inBackground(this.eraseCachedIn(id));
+  }
+
   /** One post, for its own screen to keep. Once opened, it can be read offline. */
   lookUp(id: string): Lookup<PostModel> {
     const { api, storage } = this.scope;
@@ -61,7 +80,8 @@ export class Posts {
         throw error;
       }
     };
-    return new Lookup(this.scope, this.byId.get(id), fetch, async () => {
+    const listed = this.byId.get(id);
+    return new Lookup(this.scope, listed?.isOutdated ? undefined : listed, fetch, async () => {
       const cached = await storage.get<Post>('cache', `post/${id}`);
       return cached && this.adopt(cached, FROM_CACHE);
     });
@@ -83,7 +103,8 @@ export class Posts {
     await this.scope.storage.settled();
     const created = await this.scope.api.createPost({ body, requestKey: attempt.requestKey });
     const post = this.adopt(created, now());
-    for (const list of [this.feed, this.by(this.scope.userId)]) list.prepend(post);
+    const home = body.groupId ? this.inGroup(body.groupId) : this.by(this.scope.userId);
+    for (const list of [this.feed, home]) list.prepend(post);
     postAttempt.clear();
     draft.clear();
     return post;
@@ -103,13 +124,28 @@ export class Posts {
     return post;
   }
 
+  /** Reaches what was cached before this launch, and has not been read since. */
+  private async eraseCachedIn(groupId: string): Promise<void> {
+    const { storage } = this.scope;
+    const isTheirs = (post: Post) => post.group?.id === groupId;
+    for (const [key, value] of await storage.list<Post | Post[]>('cache')) {
+      if (!/^(feed|posts?)\//.test(key)) continue;
+      if (Array.isArray(value)) {
+        const rest = value.filter((post) => !isTheirs(post));
+        if (rest.length < value.length) storage.save('cache', key, rest);
+      } else if (isTheirs(value)) {
+        for (const each of [key, `comments/${value.id}`]) storage.save('cache', each, undefined);
+      }
+    }
+  }
+
   /** From now on the cache follows this post. */
   private keep(post: PostModel): PostModel {
     if (this.kept.has(post.id)) return post;
     this.kept.add(post.id);
     const { storage, signal } = this.scope;
     reaction(
-      () => (post.gone ? undefined : post.snapshot),
+      () => (post.gone || post.isOutdated ? undefined : post.snapshot),
       (snapshot) => storage.save('cache', `post/${post.id}`, snapshot),
       { signal, fireImmediately: true },
     );

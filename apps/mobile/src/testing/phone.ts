@@ -2,6 +2,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { onTestFinished } from 'vitest';
 import { createHttp } from '../platform/http';
 import type { DeviceListener, Platform } from '../platform/platform';
+import { NO_PUSH } from '../platform/push/device-push';
 import type { KeyValue } from '../platform/storage/local-store';
 import { createMemoryStore } from '../platform/storage/memory-store';
 import { openSqliteStore } from '../platform/storage/sqlite-store';
@@ -33,6 +34,7 @@ export class Phone {
   timing = QUICK;
   /** Stands for the image cache. */
   readonly images = new Set<string>();
+  readonly downloads = new Map<string, Uint8Array>();
   readonly gallery = new Gallery();
   readonly wire = new Wire();
   readonly database = new DatabaseSync(':memory:');
@@ -118,8 +120,14 @@ export class Phone {
       },
       media: {
         source: (path, pass) => ({ uri: url + path, headers: { Authorization: `Bearer ${pass}` } }),
+        open: async ({ uri, headers }, { name }) => {
+          const reply = await fetch(uri, { headers });
+          if (!reply.ok) throw new Error(`The server refused ${uri}.`);
+          this.downloads.set(name, await reply.bytes());
+        },
         clearCache: async () => this.images.clear(),
       },
+      push: NO_PUSH,
       uuid: () => crypto.randomUUID(),
       timing,
     };
