@@ -1,13 +1,18 @@
 import { sql } from 'kysely';
 import type { Row } from '../platform/database/tables.ts';
 import { visibleMessages } from './chat.ts';
-import { visibleResources } from './groups.ts';
+import { isAdmin, visibleResources } from './groups.ts';
 import { visiblePosts } from './posts.ts';
-import { visibleUsers } from './users.ts';
+import { noBlockBetween, visibleUsers } from './users.ts';
 import type { UserRef } from './viewer.ts';
+
+const AS_ADMIN = { asGroupAdmin: true };
 
 /** A file follows what it is attached to. Its uploader can always fetch it, evidence aside. */
 export function visibleMedia(viewer: UserRef) {
+  // An admin must be able to look at what a member who blocked them has put in their group.
+  const unblockedOrModerating = (group: string) =>
+    sql`(${noBlockBetween(viewer, sql.ref('file.owner_id'))} or ${isAdmin(viewer, sql.ref(group))})`;
   return sql<Row<'media'>>`(
     select file.* from media file
     where case
@@ -20,11 +25,12 @@ export function visibleMedia(viewer: UserRef) {
       )
       when file.purpose = 'post' then exists (
         select from post_media attached
-        join ${visiblePosts(viewer)} post on post.id = attached.post_id
-        where attached.media_id = file.id
+        join ${visiblePosts(viewer, AS_ADMIN)} post on post.id = attached.post_id
+        where attached.media_id = file.id and ${unblockedOrModerating('post.group_id')}
       )
       when file.purpose = 'resource' then exists (
-        select from ${visibleResources(viewer)} resource where resource.media_id = file.id
+        select from ${visibleResources(viewer, AS_ADMIN)} resource
+        where resource.media_id = file.id and ${unblockedOrModerating('resource.group_id')}
       )
       when file.purpose = 'message' then exists (
         select from messages sent,

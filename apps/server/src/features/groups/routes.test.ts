@@ -3,6 +3,7 @@ import { download } from '../../testing/files.ts';
 import {
   allPages,
   groupOf,
+  photo,
   refusal,
   startTestServer,
   statusOf,
@@ -167,6 +168,35 @@ test('an admin can still find and remove the posts and the place of a member who
   await admin.api.deletePost({ params });
   await admin.api.removeMember(on(group, troll));
   expect(await statusOf(postIn(troll, group))).toBe(404);
+});
+
+test("across a member's block, only the group's admin can open the files that they put in it", async () => {
+  const troll = await server.student();
+  const group = await groupOf(admin, [troll, ada]);
+  const [inGroup, inPublic, shared] = await Promise.all(
+    ['post', 'post', 'resource'].map(async (purpose) => upload(troll, await photo(), { purpose })),
+  );
+  await troll.api.createPost({
+    body: { type: 'media', audience: 'group', groupId: group.id, mediaIds: [inGroup.id] },
+  });
+  await troll.api.createPost({
+    body: { type: 'media', audience: 'public', mediaIds: [inPublic.id] },
+  });
+  await troll.api.addResource({
+    params: { id: group.id },
+    body: { title: 'Notes', mediaId: shared.id },
+  });
+  for (const { id } of [admin, ada]) await troll.api.block({ params: { userId: id } });
+  const statuses = (viewer) =>
+    Promise.all(
+      [inGroup, shared, inPublic].map(
+        async ({ url }) => (await download(server.url + url, viewer)).status,
+      ),
+    );
+  expect([await statuses(admin), await statuses(ada)]).toEqual([
+    [200, 200, 404],
+    [404, 404, 404],
+  ]);
 });
 
 test('search takes any spelling of a course code, folds names, and puts my school first', async () => {
