@@ -5,6 +5,7 @@ import { silentVideo, type Student } from '@coursemate/server/testing';
 import { expect, test } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
 import type { Phone } from './support/phone.ts';
+import { reloadOnceSaved } from './support/saving.ts';
 
 const UPLOAD = '**/media/uploads/*';
 const HEIC = join(import.meta.dirname, '../apps/server/src/testing/corner.heic');
@@ -71,7 +72,7 @@ test('photos are shrunk, described and posted, and the draft outlasts a reload',
   await phone.tap('Remove photo 4');
   await inspect(phone.page, 'compose-three-photos');
 
-  await phone.page.reload();
+  await reloadOnceSaved(phone.page);
   await expect(phone.field('Description of photo 1')).toHaveValue('The whiteboard');
   await expect(phone.page.locator('img[src^="blob:"]')).toHaveCount(2);
   expect(await post(phone, ada)).toMatchObject({
@@ -104,7 +105,7 @@ test('an upload pauses offline, and resumes from where it was even after a reloa
   await expect(phone.button('Post')).toBeDisabled();
   await inspect(page, 'compose-uploading');
 
-  await page.reload();
+  await reloadOnceSaved(page);
   await expect(phone.text(/^[1-9]\d?% of/)).toBeVisible();
   await page.context().setOffline(true);
   await expect(phone.text(/^Paused at/)).toBeVisible();
@@ -210,7 +211,7 @@ test('Quiz is not offered once its flag is off, even if the flags cannot be fetc
   await phone.signIn(await campus.student(), 'posts/new');
   await expect(phone.role('tab')).toHaveText(['Text/Media', 'Poll']);
   await phone.page.route('**/config', (route) => route.abort());
-  await phone.page.reload();
+  await reloadOnceSaved(phone.page);
   await expect(phone.role('tab')).toHaveText(['Text/Media', 'Poll']);
 });
 

@@ -1,4 +1,5 @@
 import { expect, share, test } from './support/fixtures.ts';
+import { reloadOnceSaved } from './support/saving.ts';
 
 test('the feed pages to its oldest post, keeps its place behind a post, and refreshes', async ({
   phone,
@@ -43,7 +44,7 @@ test('a draft is counted in graphemes, outlasts a failure and a reload, and wait
   await phone.page.route('**/posts', (route) => route.fulfill(failure), { times: 1 });
   await phone.tap('Post');
   await expect(phone.role('status').filter({ hasText: 'We had a problem.' })).toBeVisible();
-  await phone.page.reload();
+  await reloadOnceSaved(phone.page);
   await expect(phone.field('Your post')).toHaveValue(draft);
   await expect(phone.role('radio', 'Public')).toBeChecked();
 

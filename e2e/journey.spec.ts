@@ -18,13 +18,13 @@ test('two new students verify, connect, post and chat, and it is all there after
   }
   const [{ phone: ngozi, email }, { phone: tunde }] = await Promise.all([
     join('Ngọzị Ụzọma'),
-    join('Túndé Ọ̀ṣúnkọ̀yà'),
+    join('Túndé Ọ̀ṣúndáre'),
   ]);
 
   await ngozi.tap('Find your coursemates');
-  await ngozi.field('Search by name').fill('osunkoya');
+  await ngozi.field('Search by name').fill('osundare');
   await expect(ngozi.role('link')).toHaveCount(1);
-  await ngozi.tap('Connect with Túndé Ọ̀ṣúnkọ̀yà');
+  await ngozi.tap('Connect with Túndé Ọ̀ṣúndáre');
   await expect(ngozi.button(/^Requested/)).toBeVisible();
   await ngozi.tap('Back');
 
@@ -38,7 +38,7 @@ test('two new students verify, connect, post and chat, and it is all there after
   await tunde.post('Tutorial moved to Abuja Building, 4 pm.');
   await ngozi.tap('Refresh');
   await tunde.tap('Refresh');
-  await expect(ngozi.item('Tutorial moved')).toContainText('Túndé Ọ̀ṣúnkọ̀yà');
+  await expect(ngozi.item('Tutorial moved')).toContainText('Túndé Ọ̀ṣúndáre');
   await expect(tunde.item('Who has the COS 201')).toContainText('Ngọzị Ụzọma');
 
   await ngozi.tab('Chats').click();

@@ -2,6 +2,7 @@ import { photo, upload } from '@coursemate/server/testing';
 import { expect, share, test } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
 import { picturesIn, sharePhotos, shareVideo, untilTrending, watchFiles } from './support/posts.ts';
+import { reloadOnceSaved } from './support/saving.ts';
 
 const FIRST = 'Photo 1 of 3: The main gate';
 
@@ -131,7 +132,7 @@ test('offline after a reload, both feeds, an opened post, its comments and its p
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await phone.page.context().setOffline(true);
-  await phone.page.reload();
+  await reloadOnceSaved(phone.page);
   await expect(phone.text(/^Offline/)).toBeVisible();
   await expect(phone.item('Congratulations!')).toBeVisible();
   await expect.poll(() => picturesIn(phone.item('Convocation'))).toBe(1);

@@ -1,5 +1,6 @@
 import { photo, upload } from '@coursemate/server/testing';
 import { expect, test } from './support/fixtures.ts';
+import { reloadOnceSaved } from './support/saving.ts';
 
 test('the web app opens with no server, and shows the feed and the photos already seen', async ({
   newPhone,
@@ -22,7 +23,7 @@ test('the web app opens with no server, and shows the feed and the photos alread
 
   await server.stop();
   try {
-    await phone.page.reload();
+    await reloadOnceSaved(phone.page);
     await expect(phone.text(/^Offline/)).toBeVisible();
     await expectPost();
     await phone.open('chats');

@@ -9,10 +9,13 @@ const chromium = (process.env.PATH ?? '')
 if (!chromium) throw new Error('These tests need `chromium` on the PATH: apt-get install chromium');
 
 export default defineConfig({
-  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Each worker has a server of its own.
+  // Each half has a server of its own and a fixed order, so a test always meets the same campus.
   workers: 2,
+  projects: [
+    { name: 'a-f', testMatch: '[a-f]*.spec.ts', workers: 1 },
+    { name: 'g-z', testMatch: '[g-z]*.spec.ts', workers: 1 },
+  ],
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -7,6 +7,7 @@ import {
   type BrowserContextOptions,
 } from '@playwright/test';
 import { Phone } from './phone.ts';
+import { watchSaving } from './saving.ts';
 import { Server } from './server.ts';
 
 interface Fixtures {
@@ -39,6 +40,7 @@ export const test = base.extend<Fixtures, { server: Server }>({
     await provide(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      await watchSaving(context);
       context.on('weberror', (thrown) =>
         problems.push(thrown.error().stack ?? thrown.error().message),
       );

@@ -22,19 +22,25 @@ function drawn(page: Page) {
   });
 }
 
+async function seriousFindings(page: Page): Promise<string[]> {
+  await drawn(page);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+}
+
 /** Runs axe on what is showing, in light and dark. With SCREENSHOTS set, saves pictures there. */
 export async function inspect(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await drawn(page);
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const serious = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
-    expect.soft(serious, `${name}, ${colorScheme}`).toEqual([]);
+    // A busy machine can still be repainting in the new colours when axe first looks.
+    await expect
+      .poll(() => seriousFindings(page), { message: `${name}, ${colorScheme}` })
+      .toEqual([]);
   }
 
   const folder = process.env.SCREENSHOTS;
